@@ -41,7 +41,7 @@ export const OneOf = <Value extends string>(
 export const Nullable = <Schema extends TSchema>(
   schema: Schema
 ): TUnsafe<Static<Schema> | null> => {
-  const { type, enum: values } = schema as { type: string; enum?: unknown[] };
+  const { type, enum: values } = schema as { type?: string; enum?: unknown[] };
   return Type.Unsafe<Static<Schema> | null>({
     ...schema,
     type: [type, 'null'],
