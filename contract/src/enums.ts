@@ -59,3 +59,60 @@ export const VERDICTS = [
   'not_genuine',
 ] as const;
 export type VerdictResult = (typeof VERDICTS)[number];
+
+export const ALERT_KINDS = [
+  'no_permit',
+  'expired_permit',
+  'overload',
+  'route_deviation',
+  'outside_lease',
+  'permit_reuse',
+  'cancelled_after_use',
+  'cloned_plate',
+] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+export const SEVERITIES = ['high', 'low'] as const;
+export type Severity = (typeof SEVERITIES)[number];
+
+export const ALERT_STATES = [
+  'open',
+  'acknowledged',
+  'escalated',
+  'resolved',
+] as const;
+export type AlertState = (typeof ALERT_STATES)[number];
+
+export const ALERT_ACTIONS = [
+  'acknowledge',
+  'resolve',
+  'escalate',
+  'correct_plate',
+  'block_vehicle',
+] as const;
+export type AlertAction = (typeof ALERT_ACTIONS)[number];
+
+export const HINT_KINDS = [
+  'near_plate',
+  'photo_differs',
+  'empty_return',
+  'desilting',
+] as const;
+export type HintKind = (typeof HINT_KINDS)[number];
+
+export const LOADS = ['loaded', 'empty', 'unknown'] as const;
+export type Load = (typeof LOADS)[number];
+
+export const WATCH_SUBJECTS = ['vehicle', 'issuer'] as const;
+export type WatchSubject = (typeof WATCH_SUBJECTS)[number];
+
+export const WATCH_REASONS = [
+  'repeated_alerts',
+  'cancellations',
+  'long_validity',
+  'quick_trips',
+  'issued_late',
+  'short_deliveries',
+  'opening_stock',
+] as const;
+export type WatchReason = (typeof WATCH_REASONS)[number];
