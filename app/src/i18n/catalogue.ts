@@ -1,0 +1,9 @@
+import { common } from './common';
+
+import { form } from './form';
+
+export const catalogue = {
+  common,
+
+  form,
+};
