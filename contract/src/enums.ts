@@ -116,3 +116,21 @@ export const WATCH_REASONS = [
   'opening_stock',
 ] as const;
 export type WatchReason = (typeof WATCH_REASONS)[number];
+
+/** Which alerts an officer is told about as they happen. */
+export const ALERT_NOTICES = ['all', 'high', 'none'] as const;
+export type AlertNotice = (typeof ALERT_NOTICES)[number];
+
+export const DOCUMENT_KINDS = [
+  'lease',
+  'stockist_licence',
+  'vehicle_rc',
+  'authority_letter',
+  'identity',
+  'other',
+] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+/** Of a site, and of each version of its terms. */
+export const REVIEW_STATES = ['pending', 'approved', 'rejected'] as const;
+export type ReviewState = (typeof REVIEW_STATES)[number];

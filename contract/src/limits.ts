@@ -5,6 +5,8 @@ export const DEFAULT_PAGE_SIZE = 30;
 export const MAX_BATCH_EVENTS = 500;
 export const MAX_BOUNDARY_POINTS = 10_000;
 export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 200;
+export const MAX_ROLE_DOCUMENTS = 6;
 export const MAX_VEHICLE_TONNES = 55;
 /** Of any one quantity. Keeps kilograms and paise exact in a double. */
 export const MAX_TONNES = 100_000_000;
