@@ -1,0 +1,103 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import type { TypeBoxTypeProvider } from '@fastify/type-provider-typebox';
+import {
+  MAX_FILE_BYTES,
+  MAX_JSON_BYTES,
+} from '@mining-permits/contract/limits';
+import { MINUTE_MS } from '@mining-permits/contract/time';
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import { AREAS } from './areas';
+import { enforceAccess } from './http/access';
+import type { Api } from './http/api';
+import { answerError } from './http/errors';
+import { describeApi } from './http/openapi';
+import { equipRequests } from './http/requests';
+import { statusRoutes } from './http/statusRoutes';
+import { acceptTokens } from './http/tokens';
+import { validateRequests } from './http/validation';
+import { serveWebApp } from './http/webApp';
+import { Refusal } from './refusal';
+import type { Services } from './services';
+
+/** For each account or gate, in each process. Stops a runaway script only. */
+const REQUESTS_PER_MINUTE = 30_000;
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+
+const CONTENT_POLICY = {
+  'script-src': ["'self'", "'wasm-unsafe-eval'"],
+  'style-src': ["'self'", "'unsafe-inline'"],
+  'font-src': ["'self'"],
+  'img-src': ["'self'", 'data:', 'blob:'],
+  'connect-src': ["'self'", 'data:', 'blob:'],
+  'worker-src': ["'self'", 'blob:'],
+  // TLS is the proxy's job, and a trial on a local network has none.
+  'upgrade-insecure-requests': null,
+};
+
+async function registerApi(api: Api, services: Services): Promise<void> {
+  enforceAccess(api);
+  validateRequests(api);
+  equipRequests(api, services);
+  api.addHook('onRequest', (_, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  await api.register(rateLimit, {
+    max: REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    keyGenerator: request => request.callerId || request.ip,
+    errorResponseBuilder: () => new Refusal('too_many_requests'),
+  });
+  await api.register(multipart, {
+    limits: {
+      fileSize: MAX_FILE_BYTES,
+      fieldSize: MAX_JSON_BYTES,
+      files: 2,
+      fields: 4,
+    },
+  });
+  await describeApi(api);
+  statusRoutes(api, services, AREAS);
+  for (const area of AREAS) await area.routes(api, services);
+}
+
+/** The whole server, not yet listening. */
+export async function buildApp(
+  services: Services,
+  logger: FastifyServerOptions['logger']
+): Promise<Api> {
+  const app = Fastify({
+    logger,
+    // Its request lines would hold the query, and so a QR's signature.
+    disableRequestLogging: true,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    exposeHeadRoutes: false,
+    frameworkErrors: answerError,
+  }).withTypeProvider<TypeBoxTypeProvider>();
+  app.decorate('accessRules', []);
+  app.setErrorHandler(answerError);
+  app.addHook('onResponse', (request, reply, done) => {
+    request.log.debug(
+      {
+        route: `${request.method} ${request.routeOptions.url}`,
+        status: reply.statusCode,
+        ms: reply.elapsedTime,
+      },
+      'answered'
+    );
+    done();
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: CONTENT_POLICY },
+  });
+  await acceptTokens(app, services);
+  await serveWebApp(app);
+  await app.register(api => registerApi(api as Api, services), {
+    prefix: '/api',
+  });
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,3 @@
+import type { Area } from './http/api';
+
+export const AREAS: Area[] = [];

@@ -1,0 +1,43 @@
+import { Command } from 'commander';
+import { adminExists } from '../db/admins';
+import { startJobs } from '../jobs';
+import { openServer, type Server, type ServerOptions } from '../open';
+import { storeLocation, withServeFlags, type ServeFlags } from './options';
+
+export const serverOptions = (flags: ServeFlags): ServerOptions => ({
+  ...storeLocation(flags),
+  demo: false,
+  testPayments: flags.testPayments ?? false,
+  clock: () => new Date(),
+  logger: { level: process.env.LOG_LEVEL ?? 'info', stream: process.stderr },
+});
+
+/** Listens until SIGINT or SIGTERM, then finishes what is under way. */
+export async function runUntilStopped(
+  server: Server,
+  { port, host }: ServeFlags
+): Promise<void> {
+  const stopped = new Promise(resolve => {
+    process.once('SIGINT', resolve).once('SIGTERM', resolve);
+  });
+  try {
+    const address = await server.app.listen({ port, host });
+    const stopJobs = startJobs(server.services, server.app.log);
+    console.log(`Mining Permits is at ${address}`);
+    await stopped;
+    await stopJobs();
+  } finally {
+    await server.close();
+  }
+}
+
+export const serveCommand = withServeFlags(new Command('serve'))
+  .description('run the API and the web app')
+  .action(async (flags: ServeFlags) => {
+    const server = await openServer(serverOptions(flags));
+    const { store, keys } = server.services;
+    if (!(await adminExists(store.db))) {
+      console.log(`Set-up code: ${keys.setupCode}`);
+    }
+    await runUntilStopped(server, flags);
+  });

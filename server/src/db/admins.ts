@@ -1,0 +1,12 @@
+import { eq } from 'drizzle-orm';
+import type { Db } from './store';
+import { users } from './tables/accounts';
+
+export async function adminExists(db: Db): Promise<boolean> {
+  const admins = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.role, 'directorate_admin'))
+    .limit(1);
+  return admins.length > 0;
+}

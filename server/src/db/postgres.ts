@@ -1,0 +1,75 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import { isDeadlock } from './failures';
+import { keepListening } from './postgresListener';
+import { DRIZZLE_OPTIONS, type Db, type Store } from './store';
+
+const POOL_SIZE = 12;
+const CONNECT_TIMEOUT_MS = 10_000;
+const DEADLOCK_RETRIES = 2;
+
+// A lost connection also rejects its queries, which is where it is handled.
+const ignore = (): void => {};
+
+export function openPostgres(connectionString: string): Store {
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    // Statements sent together share one round trip.
+    pipeline: true,
+  };
+  const pool = new pg.Pool({ ...config, max: POOL_SIZE });
+  // One Db for each connection, so that its prepared queries are kept.
+  const dbOf = new WeakMap<pg.PoolClient, Db>();
+  const stops: (() => Promise<void>)[] = [];
+  pool.on('error', ignore);
+  pool.on('connect', client => {
+    client.on('error', ignore);
+    dbOf.set(client, drizzle(client, DRIZZLE_OPTIONS));
+    // Compiling a query costs more than any of ours takes to run.
+    client.query('set jit = off').catch(ignore);
+  });
+
+  async function attempt<Result>(
+    work: (tx: Db) => Promise<Result>
+  ): Promise<Result> {
+    const client = await pool.connect();
+    try {
+      const [, result] = await Promise.all([
+        client.query('begin'),
+        work(dbOf.get(client)!),
+      ]);
+      // After a swallowed SQL error, COMMIT rolls back and reports success.
+      const { command } = await client.query('commit');
+      if (command !== 'COMMIT') throw new Error('Transaction was aborted');
+      client.release();
+      return result;
+    } catch (error) {
+      await client.query('rollback').then(
+        () => client.release(),
+        (lost: Error) => client.release(lost)
+      );
+      throw error;
+    }
+  }
+
+  return {
+    db: drizzle(pool, DRIZZLE_OPTIONS),
+    async transaction(work) {
+      for (let retries = 0; ; retries++) {
+        try {
+          return await attempt(work);
+        } catch (error) {
+          if (!isDeadlock(error) || retries === DEADLOCK_RETRIES) throw error;
+        }
+      }
+    },
+    async listen(channel, listener) {
+      stops.push(await keepListening(config, channel, listener));
+    },
+    async close() {
+      await Promise.all([...stops.map(stop => stop()), pool.end()]);
+    },
+  };
+}

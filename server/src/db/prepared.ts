@@ -1,0 +1,71 @@
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { PgDialect, type PgTable } from 'drizzle-orm/pg-core';
+import { DRIZZLE_OPTIONS, type Db } from './store';
+
+type Values = Record<string, unknown>;
+
+interface Preparable<Result> {
+  prepare(name: string): { execute(values?: Values): Promise<Result> };
+}
+
+let preparedCount = 0;
+
+/** A hot query, built and planned once for each connection. */
+export function prepared<Result>(
+  build: (db: Db) => Preparable<Result>
+): (db: Db, values?: Values) => Promise<Result> {
+  const name = `q${++preparedCount}`;
+  const queries = new WeakMap<Db, ReturnType<Preparable<Result>['prepare']>>();
+  return (db, values) => {
+    let query = queries.get(db);
+    if (!query) queries.set(db, (query = build(db).prepare(name)));
+    return query.execute(values);
+  };
+}
+
+const dialect = new PgDialect(DRIZZLE_OPTIONS);
+
+/**
+ * `prepared` for hand-written SQL. Rows come as the driver gives them: times
+ * are strings, and a bigint needs `::float8` to be a number on both drivers.
+ */
+export function statement<Row = never>(
+  text: SQL
+): (db: Db, values?: Values) => Promise<Row[]> {
+  const query = dialect.sqlToQuery(text);
+  const run = prepared(db => ({
+    prepare: name => db._.session.prepareQuery(query, undefined, name, false),
+  }));
+  return async (db, values) =>
+    ((await run(db, values)) as { rows: Row[] }).rows;
+}
+
+/** `column = any(:name)`, for a placeholder that holds an array. */
+export const anyOf = (column: SQLWrapper, name: string): SQL =>
+  sql`${column} = any(${sql.placeholder(name)})`;
+
+/**
+ * Inserts any number of rows through one prepared statement. Column defaults
+ * do not apply, serials aside, so a row carries its own id. `suffix` may hold
+ * an ON CONFLICT clause.
+ */
+export function bulkInsert<Table extends PgTable>(
+  table: Table,
+  suffix: SQL = sql``
+): (db: Db, rows: Table['$inferInsert'][]) => Promise<void> {
+  const columns = Object.entries(getTableColumns(table)).filter(
+    ([, column]) => !column.getSQLType().endsWith('serial')
+  );
+  const names = columns.map(([key]) => `"${toSnakeCase(key)}"`);
+  const fields = columns.map(
+    ([key, column]) => `"${key}" ${column.getSQLType()}`
+  );
+  const insert = statement(sql`
+    insert into ${table} (${sql.raw(names.join())})
+    select * from json_to_recordset(${sql.placeholder('rows')}::text::json)
+      as fresh(${sql.raw(fields.join())}) ${suffix}`);
+  return async (db, rows) => {
+    if (rows.length > 0) await insert(db, { rows: JSON.stringify(rows) });
+  };
+}

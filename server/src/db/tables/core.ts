@@ -1,0 +1,42 @@
+import {
+  bigserial,
+  boolean,
+  index,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+
+/** One row. */
+export const installation = pgTable('installation', {
+  single: boolean().primaryKey().default(true),
+  qrKey: text().notNull(),
+  tokenSecret: text().notNull(),
+  setupCode: text().notNull(),
+  demo: boolean().notNull(),
+});
+
+export const idempotentAnswers = pgTable(
+  'idempotent_answers',
+  {
+    /** A hash of the caller and their key. */
+    slot: text().primaryKey(),
+    fingerprint: text().notNull(),
+    sealedAnswer: text().notNull(),
+    at: instant().notNull(),
+  },
+  table => [index().on(table.at)]
+);
+
+/** Append-only. */
+export const auditEntries = pgTable('audit_entries', {
+  seq: bigserial({ mode: 'number' }).primaryKey(),
+  at: instant().notNull(),
+  /** Null for the server's own acts and the command line's. */
+  actorId: uuid(),
+  byOfficer: boolean().notNull(),
+  action: text().notNull(),
+  subjectId: uuid(),
+  note: text(),
+});

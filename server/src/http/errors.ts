@@ -1,0 +1,56 @@
+import {
+  MAX_FILE_BYTES,
+  MAX_JSON_BYTES,
+} from '@mining-permits/contract/limits';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isBadValue, isOutage } from '../db/failures';
+import { Refusal } from '../refusal';
+import { languageOf } from './requests';
+
+const MEGABYTE = 1024 * 1024;
+const RETRY_AFTER_SECONDS = 2;
+
+function refusalFor(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  switch (error.code) {
+    case 'FST_ERR_CTP_BODY_TOO_LARGE':
+      return new Refusal('too_large', { limit: MAX_JSON_BYTES / MEGABYTE });
+    case 'FST_REQ_FILE_TOO_LARGE':
+      return new Refusal('too_large', { limit: MAX_FILE_BYTES / MEGABYTE });
+    case 'FST_ERR_CTP_INVALID_JSON_BODY':
+      return new Refusal('bad_json');
+    case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
+    case 'FST_INVALID_MULTIPART_CONTENT_TYPE':
+      return new Refusal('bad_content_type');
+  }
+  if ((error.statusCode ?? 500) < 500 || isBadValue(error)) {
+    return new Refusal('bad_request');
+  }
+  return new Refusal(isOutage(error) ? 'unavailable' : 'server_fault');
+}
+
+/** Drizzle's wrapper quotes the query's values, and a driver's `detail` a row. */
+export function loggable(error: unknown): object {
+  const { name, code, stack } = ((error as Error).cause ??
+    error) as FastifyError;
+  return { name, code, stack };
+}
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply
+): void {
+  const refusal = refusalFor(error);
+  if (refusal.status >= 500) {
+    request.log.error(
+      { route: request.routeOptions.url, fault: loggable(error) },
+      refusal.code
+    );
+  }
+  if (refusal.status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
+  void reply
+    .code(refusal.status)
+    .type('application/json')
+    .send(refusal.body(languageOf(request)));
+}

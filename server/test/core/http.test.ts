@@ -1,0 +1,35 @@
+import { expect, it } from 'vitest';
+import { useServer } from '../harness/server';
+
+const server = useServer({ fresh: true });
+
+it('says that a fresh install needs its admin', async () => {
+  expect(await server.as().get('/health')).toMatchObject({
+    ok: true,
+    setupNeeded: true,
+  });
+});
+
+it("refuses a bad token in the caller's language", async () => {
+  const answer = await server
+    .as('nonsense')
+    .try.get('/home', undefined, { 'accept-language': 'hi-IN' });
+  expect([answer.status, answer.body]).toEqual([
+    401,
+    { code: 'signed_out', message: 'कृपया फिर से साइन इन करें' },
+  ]);
+});
+
+it('answers an unknown or malformed address with a refusal', async () => {
+  expect((await server.as().try.get('/nowhere')).body.code).toBe('not_found');
+  expect((await server.as().try.get('/%zz')).body.code).toBe('bad_request');
+});
+
+it('describes every route in the OpenAPI document', async () => {
+  const { paths } = await server.as().get('/openapi.json');
+  for (const { method, url } of server.app().accessRules) {
+    const operation =
+      paths[url.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()];
+    expect(operation?.summary, `${method} ${url}`).toBeTruthy();
+  }
+});

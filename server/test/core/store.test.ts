@@ -1,0 +1,49 @@
+import fs from 'node:fs';
+import { sql } from 'drizzle-orm';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { recordActs } from '../../src/db/audit';
+import { openStore } from '../../src/db/open';
+import { emptyStore } from '../harness/database';
+
+async function opened(options?) {
+  const location = await emptyStore(options);
+  const store = await openStore(location);
+  onTestFinished(async () => {
+    await store.close();
+    await location.remove();
+  });
+  return { location, store };
+}
+
+const act = { actor: null, action: 'audit.test', at: new Date() };
+
+it('syncs an embedded commit to disk, and refuses a second opener', async () => {
+  const { location, store } = await opened({ embedded: true });
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  await store.transaction(tx => recordActs(tx, [act]));
+  expect(fsync).toHaveBeenCalled();
+  await expect(openStore(location)).rejects.toThrow(/Another process is using/);
+});
+
+it('rolls a failed transaction back, and keeps the audit trail append-only', async () => {
+  const { store } = await opened();
+  const tampering = store.transaction(async tx => {
+    await recordActs(tx, [act]);
+    await tx.execute(sql`delete from audit_entries`);
+  });
+  await expect(tampering).rejects.toMatchObject({
+    cause: { message: 'audit_entries is append-only' },
+  });
+  const { rows } = await store.db.execute(sql`select * from audit_entries`);
+  expect(rows).toEqual([]);
+});
+
+it('delivers a notification once its transaction commits', async () => {
+  const { store } = await opened();
+  const onMessage = vi.fn();
+  await store.listen('news', { onMessage });
+  await store.transaction(tx =>
+    tx.execute(sql`select pg_notify('news', 'hi')`)
+  );
+  await vi.waitFor(() => expect(onMessage).toHaveBeenCalledWith('hi'));
+});
