@@ -61,7 +61,7 @@ export default defineConfig(
   barred(
     ['server/src/**'],
     [...APP, ...ROUTES],
-    ['server/src/areas.ts', '**/routes.ts']
+    ['server/src/{app,areas}.ts', '**/routes.ts']
   ),
   barred(['server/src/db/**'], [...APP, ...ROUTES, '**/http/**']),
   barred(['app/src/**'], SERVER),

@@ -7,7 +7,7 @@ import {
   MAX_JSON_BYTES,
 } from '@mining-permits/contract/limits';
 import { MINUTE_MS } from '@mining-permits/contract/time';
-import Fastify, { type FastifyServerOptions } from 'fastify';
+import Fastify, { LogController, type FastifyServerOptions } from 'fastify';
 import { AREAS } from './areas';
 import { enforceAccess } from './http/access';
 import type { Api } from './http/api';
@@ -71,7 +71,7 @@ export async function buildApp(
   const app = Fastify({
     logger,
     // Its request lines would hold the query, and so a QR's signature.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     exposeHeadRoutes: false,
