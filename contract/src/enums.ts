@@ -134,3 +134,6 @@ export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 /** Of a site, and of each version of its terms. */
 export const REVIEW_STATES = ['pending', 'approved', 'rejected'] as const;
 export type ReviewState = (typeof REVIEW_STATES)[number];
+
+export const PERMIT_ACTIONS = ['cancel', 'deliver', 'unload', 'void'] as const;
+export type PermitAction = (typeof PERMIT_ACTIONS)[number];

@@ -117,3 +117,6 @@ export const Remark = Type.Object({
   message: Type.String(),
 });
 export type Remark = Static<typeof Remark>;
+
+export const TimelineEntry = Type.Object({ ...Remark.properties, at: Instant });
+export type TimelineEntry = Static<typeof TimelineEntry>;
