@@ -1,6 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, radii, sizes, space, typeStyle } from '../../theme';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 export interface InputProps extends TextInputProps {
   'aria-label': string;
@@ -55,7 +58,25 @@ export function Input({
   );
 }
 
+/** An icon at the end of an input. */
+export function InputButton({
+  icon,
+  label,
+  onPress,
+}: Action & { icon: IconName }): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} />
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -space.md,
+  },
   frame: {
     minHeight: sizes.control,
     flexDirection: 'row',

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { colors } from '../../theme';
+import { Icon, type IconName } from '../atoms/Icon';
+import { inputFrame } from '../atoms/Input';
+import { Text } from '../atoms/Text';
+import { Touchable } from '../atoms/Touchable';
+
+interface PickerButtonProps {
+  label: string;
+  /** The choice so far, in words. */
+  value: string | null | undefined;
+  icon?: IconName;
+  invalid?: boolean;
+  onPress: () => void;
+}
+
+/** Looks like an input, and opens whatever picks the value. */
+export function PickerButton({
+  label,
+  value,
+  icon = 'chevron-down',
+  invalid,
+  onPress,
+}: PickerButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const shown = value || t('form.choose');
+  return (
+    <Touchable
+      aria-label={`${label}: ${shown}`}
+      onPress={onPress}
+      style={[inputFrame, invalid && { borderColor: colors.dangerMark }]}
+    >
+      <Text color={value ? 'primary' : 'tertiary'} grow>
+        {shown}
+      </Text>
+      <Icon name={icon} />
+    </Touchable>
+  );
+}

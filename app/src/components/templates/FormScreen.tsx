@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FormStatus } from '../../hooks/useAppForm';
+import type { Action } from '../atoms/Button';
+import { FormFooter } from '../form/FormFooter';
+import { Notice } from '../molecules/Notice';
+import type { HeaderProps } from '../organisms/Header';
+import { Screen } from './Screen';
+
+interface FormFrameProps extends HeaderProps {
+  form: FormStatus;
+  submit: Action;
+  children: ReactNode;
+}
+
+/** Scrolling fields over a button that stays above the keyboard. */
+export function FormScreen({
+  form,
+  submit,
+  children,
+  ...header
+}: FormFrameProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen {...header} footer={<FormFooter form={form} submit={submit} />}>
+      {form.restored && (
+        <Notice
+          tone="neutral"
+          icon="document-text-outline"
+          message={t('form.draftRestored')}
+          action={{ label: t('form.startOver'), onPress: form.startOver }}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}

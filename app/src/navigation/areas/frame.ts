@@ -1,0 +1,17 @@
+import { ROLES } from '@mining-permits/contract/roles';
+import { type Area, lazyParts } from '../area';
+
+declare module '../params' {
+  interface ScreenParams {
+    More: undefined;
+  }
+}
+
+const part = lazyParts(() => import('../../screens/frame'));
+
+export const frame: Area = {
+  screens: {
+    Home: { path: 'home', roles: ROLES, component: part('HomeScreen') },
+    More: { path: 'more', roles: ROLES, component: part('MoreScreen') },
+  },
+};

@@ -1,0 +1,9 @@
+const KEY = 'session-token';
+
+/** A browser has no keychain; the origin's own storage is the nearest. */
+export const tokenVault = {
+  read: async (): Promise<string | null> => localStorage.getItem(KEY),
+  write: async (token: string): Promise<void> =>
+    localStorage.setItem(KEY, token),
+  erase: async (): Promise<void> => localStorage.removeItem(KEY),
+};
