@@ -40,3 +40,5 @@ export * from './templates/FormScreen';
 export * from './templates/ListScreen';
 export * from './templates/PagedListView';
 export * from './templates/Screen';
+export * from './organisms/LanguageSwitch';
+export * from './organisms/SignOutButton';

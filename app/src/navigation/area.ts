@@ -49,6 +49,8 @@ export interface Part extends ForRoles {
 export interface Area {
   screens: Partial<Record<ScreenName, ScreenEntry>>;
   more?: Shortcut[];
+  /** Rows of Profile and Settings, for what the user owns. */
+  profile?: Shortcut[];
   /** Home shows a role's first three, in the order of the areas. */
   counts?: CountTile[];
   tiles?: Shortcut[];

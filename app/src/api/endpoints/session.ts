@@ -8,13 +8,8 @@ import type {
   User,
 } from '@mining-permits/contract/schemas/accounts';
 import type { Role } from '@mining-permits/contract/roles';
+import type { Health, Home } from '@mining-permits/contract/schemas/status';
 import { api } from '../client';
-
-export interface Health {
-  setupNeeded: boolean;
-  demo: boolean;
-  testPayments: boolean;
-}
 
 export interface DemoAccount {
   id: string;
@@ -36,5 +31,5 @@ export const sessionApi = {
   me: () => api.get<User>('/me'),
   changeProfile: (body: ProfileChange) => api.post<User>('/me', body),
   changePassword: (body: PasswordChange) => api.post('/me/password', body),
-  home: () => api.get<{ counts: Record<string, number> }>('/home'),
+  home: () => api.get<Home>('/home'),
 };

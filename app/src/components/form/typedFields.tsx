@@ -92,3 +92,18 @@ export function PasswordField<Values extends FieldValues>({
     />
   );
 }
+
+export function NameField<Values extends FieldValues>(
+  field: Omit<TextFieldProps<Values>, 'label'>
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('common.name')}
+      autoComplete="name"
+      autoCapitalize="words"
+      maxLength={120}
+      {...field}
+    />
+  );
+}

@@ -4,6 +4,7 @@ import { type Area, lazyParts } from '../area';
 declare module '../params' {
   interface ScreenParams {
     More: undefined;
+    Profile: undefined;
   }
 }
 
@@ -13,5 +14,6 @@ export const frame: Area = {
   screens: {
     Home: { path: 'home', roles: ROLES, component: part('HomeScreen') },
     More: { path: 'more', roles: ROLES, component: part('MoreScreen') },
+    Profile: { path: 'profile', roles: ROLES, component: part('ProfileScreen') },
   },
 };
