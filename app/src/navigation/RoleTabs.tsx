@@ -40,7 +40,11 @@ function Bar({
         onPress: () => {
           // The stack hears this, and returns to its root if it is in front.
           const target = state.routes[index]?.key;
-          navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+          navigation.emit({
+            type: 'tabPress',
+            target,
+            canPreventDefault: true,
+          });
           navigation.navigate(tabRoute(tab));
         },
       }))}

@@ -46,7 +46,9 @@ export function linksFor(
       // Until a tab's stack has moved, the tab itself is the focused route.
       const tab = tabs.find(each => tabRoute(each) === name);
       const nested = params as { params?: object } | undefined;
-      const route = tab ? { name: tab, params: nested?.params } : { name, params };
+      const route = tab
+        ? { name: tab, params: nested?.params }
+        : { name, params };
       return getPathFromState({ routes: [route] }, map);
     },
   };

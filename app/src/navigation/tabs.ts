@@ -20,7 +20,13 @@ export type TabName = keyof typeof TAB_ICONS;
 
 const BUYER: TabName[] = ['Home', 'Market', 'Orders', 'Services', 'More'];
 const SELLER: TabName[] = ['Home', 'Permits', 'Stock', 'Market', 'More'];
-const OFFICER: TabName[] = ['Alerts', 'Verify', 'Permits', 'Complaints', 'More'];
+const OFFICER: TabName[] = [
+  'Alerts',
+  'Verify',
+  'Permits',
+  'Complaints',
+  'More',
+];
 
 const TABS: Record<Role, TabName[]> = {
   citizen: BUYER,

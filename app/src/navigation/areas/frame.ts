@@ -14,6 +14,10 @@ export const frame: Area = {
   screens: {
     Home: { path: 'home', roles: ROLES, component: part('HomeScreen') },
     More: { path: 'more', roles: ROLES, component: part('MoreScreen') },
-    Profile: { path: 'profile', roles: ROLES, component: part('ProfileScreen') },
+    Profile: {
+      path: 'profile',
+      roles: ROLES,
+      component: part('ProfileScreen'),
+    },
   },
 };
