@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
+import { trimFonts } from './trimFonts.js';
 
 const root = join(import.meta.dirname, '..');
 const web = join(root, 'dist', 'web');
@@ -56,6 +57,7 @@ async function buildWeb() {
     }
   );
   const files = await readdir(web, { recursive: true });
+  await trimFonts(files.map(file => join(web, file)));
   await Promise.all(
     files
       .filter(file => /\.(js|css|ttf|wasm)$/.test(file))

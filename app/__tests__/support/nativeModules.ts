@@ -19,3 +19,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async key => void keychain.delete(key),
   };
 });
+jest.mock('expo-font', () => ({
+  isLoaded: () => true,
+  loadAsync: async () => undefined,
+}));
