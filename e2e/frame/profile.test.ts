@@ -48,6 +48,19 @@ test('Home’s counts fail and retry alone', async () => {
   await page.sees('Nothing needs your attention');
 });
 
+test('a screen whose script cannot be fetched offers a retry', async () => {
+  const citizen = await app.people.citizen();
+  const page = await app.open(undefined, { serviceWorkers: 'block' });
+  await page.enter({ 'Mobile number': citizen.mobile, Password: PASSWORD });
+  await page.route('**/*.js', route => route.abort());
+  await page.press('Sign in');
+  const retry = page.getByRole('button', { name: 'Try again' });
+  await retry.waitFor();
+  await page.unroute('**/*.js');
+  await retry.click();
+  await page.sees('Nothing needs your attention');
+});
+
 test('an officer changes name, notifications, password and language', async () => {
   const officer = await app.people.officer();
   const page = await app.open(officer, { path: '/profile' });

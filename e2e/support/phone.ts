@@ -86,6 +86,7 @@ export async function openPhone(browser, address, session, faults, options) {
     viewport = PHONE,
     camera = true,
     location = undefined,
+    ...contextOptions
   } = options;
   const stored = session
     ? {
@@ -110,6 +111,7 @@ export async function openPhone(browser, address, session, faults, options) {
       longitude: location.lng,
     },
     storageState: { cookies: [], origins: [{ origin: address, localStorage }] },
+    ...contextOptions,
   });
   context.setDefaultTimeout(PATIENCE_MS);
 

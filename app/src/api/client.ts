@@ -2,8 +2,9 @@ import type { RefusalBody } from '@mining-permits/contract/schemas/common';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig } from 'axios';
 import { expireSession } from '../services/session';
+import { showToast } from '../services/toast';
 import { store } from '../store';
-import { ApiError, unanswered } from './errors';
+import { ApiError, messageOf, unanswered } from './errors';
 import { queryClient } from './queryClient';
 
 const PATIENCE_MS = 15_000;
@@ -62,16 +63,20 @@ async function request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
     });
     return data;
   } catch (error) {
+    const failure = await explain(error);
     const status = axios.isAxiosError(error) && error.response?.status;
     // A late answer to an earlier session says nothing about this one.
     if (token && token === connection().token) {
-      if (status === 401) await expireSession();
+      if (status === 401) {
+        showToast(messageOf(failure), 'caution');
+        await expireSession();
+      }
       // The user may just have been suspended, or given another role.
       if (status === 403 && config.url !== '/me') {
         void queryClient.invalidateQueries({ queryKey: ['me'], exact: true });
       }
     }
-    throw await explain(error);
+    throw failure;
   }
 }
 

@@ -6,7 +6,6 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ApiError, messageOf } from '../api/errors';
 import { drafts } from '../services/drafts';
 
@@ -22,7 +21,9 @@ interface AppFormOptions<Values> {
 /** What a form's frame needs, whatever its fields. */
 export interface FormStatus {
   busy: boolean;
-  /** Why the last attempt failed, to show beside the button. */
+  /** Some field shows an error, perhaps out of view. */
+  invalid: boolean;
+  /** Why the last attempt failed, if no field is to blame. */
   failure: string | undefined;
   restored: boolean;
   startOver: () => void;
@@ -39,7 +40,6 @@ export function useAppForm<Values extends FieldValues>({
   draft,
   serverFields,
 }: AppFormOptions<Values>): AppForm<Values> {
-  const { t } = useTranslation();
   const [kept, setKept] = useState(() =>
     draft ? drafts.read<Values>(draft) : undefined
   );
@@ -83,13 +83,14 @@ export function useAppForm<Values extends FieldValues>({
     const message = messageOf(error);
     const field = error instanceof ApiError && fieldAt(error.field ?? '');
     if (field) form.setError(field, { message }, { shouldFocus: true });
-    setFailure(field ? t('form.checkFields') : message);
+    else setFailure(message);
   };
 
   const busy = form.formState.isSubmitting;
   return {
     ...form,
     busy,
+    invalid: Object.keys(form.formState.errors).length > 0,
     failure,
     restored: kept !== undefined,
     startOver: () => {
@@ -99,17 +100,14 @@ export function useAppForm<Values extends FieldValues>({
     submit: send => () => {
       if (busy) return;
       setFailure(undefined);
-      void form.handleSubmit(
-        async values => {
-          try {
-            await send(values);
-            dropDraft();
-          } catch (error) {
-            explain(error);
-          }
-        },
-        () => setFailure(t('form.checkFields'))
-      )();
+      void form.handleSubmit(async values => {
+        try {
+          await send(values);
+          dropDraft();
+        } catch (error) {
+          explain(error);
+        }
+      })();
     },
   };
 }

@@ -72,9 +72,9 @@ export function lazyParts<Module>(
         } catch (error) {
           console.warn(error);
           // React keeps a failed load for good, so a retry needs a new one.
-          // It is put in place once React has drawn this failure.
-          setTimeout(() => (current = attempt()), 1_000);
-          throw unanswered('offline');
+          throw Object.assign(unanswered('offline'), {
+            beforeRetry: () => (current = attempt()),
+          });
         }
       });
     let current = attempt();

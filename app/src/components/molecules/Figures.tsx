@@ -3,13 +3,16 @@ import type { Tone } from '../../theme';
 import { Column, Row } from '../atoms/Layout';
 import { Text } from '../atoms/Text';
 
+/** The percentage of the row that the columns share equally. */
+const EVEN_SHARE = 78;
+
 export interface Figure {
   value: string;
   label: string;
   tone?: Tone;
 }
 
-/** Values over their labels, in equal columns. */
+/** Values over their labels, in columns that widen for a long number. */
 export function Figures({
   figures,
   large,
@@ -18,10 +21,15 @@ export function Figures({
   large?: boolean;
 }): ReactElement {
   const align = large ? 'left' : 'center';
+  const column = {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: `${EVEN_SHARE / figures.length}%`,
+  } as const;
   return (
     <Row align="flex-start">
       {figures.map(({ value, label, tone }) => (
-        <Column key={label} gap="none" grow>
+        <Column key={label} gap="none" style={column}>
           <Text
             variant={large ? 'figure' : 'calloutStrong'}
             tone={tone}

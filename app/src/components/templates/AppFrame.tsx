@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   offline: { backgroundColor: colors.cautionWash },
   toast: {
     position: 'absolute',
-    top: sizes.bar,
+    top: space.xs,
     width: '100%',
     maxWidth: sizes.readable,
     alignSelf: 'center',

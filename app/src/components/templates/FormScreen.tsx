@@ -21,8 +21,12 @@ export function FormScreen({
   ...header
 }: FormFrameProps): ReactElement {
   const { t } = useTranslation();
+  const failure = form.invalid ? t('form.checkFields') : form.failure;
   return (
-    <Screen {...header} footer={<FormFooter form={form} submit={submit} />}>
+    <Screen
+      {...header}
+      footer={<FormFooter form={{ ...form, failure }} submit={submit} />}
+    >
       {form.restored && (
         <Notice
           tone="neutral"

@@ -14,7 +14,7 @@ import {
   ErrorState,
   Skeleton,
 } from '../molecules/States';
-import { usePullToRefresh } from './usePullToRefresh';
+import { useRefresh } from './useRefresh';
 
 export interface PagedListViewProps<Item> {
   list: PagedList<Item>;
@@ -72,7 +72,7 @@ export function PagedListView<Item>({
       ListFooterComponent={list.hasMore && !error ? <Spinner /> : null}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
-      refreshControl={usePullToRefresh(refetch)}
+      refreshControl={useRefresh(refetch)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...listProps}

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../../theme';
 import { Column } from '../atoms/Layout';
 import { Header, type HeaderProps } from '../organisms/Header';
-import { usePullToRefresh } from './usePullToRefresh';
+import { useRefresh } from './useRefresh';
 
 export interface FrameProps extends HeaderProps {
   children?: ReactNode;
@@ -50,7 +50,7 @@ export function Screen({
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        refreshControl={usePullToRefresh(onRefresh)}
+        refreshControl={useRefresh(onRefresh)}
       >
         <Column gap="lg" pad="lg">
           {children}
