@@ -9,9 +9,15 @@ export const DAY_MS = 24 * HOUR_MS;
 const INDIAN_OFFSET = '+05:30';
 const INDIAN_OFFSET_MS = 330 * MINUTE_MS;
 
+/** "2027-01-06 14:05:09" in Indian time, which a spreadsheet reads as a date. */
+export const indianTimestamp = (at: Date): string =>
+  new Date(at.getTime() + INDIAN_OFFSET_MS)
+    .toISOString()
+    .slice(0, 19)
+    .replace('T', ' ');
+
 /** The Indian calendar day of an instant, as YYYY-MM-DD. */
-export const indianDay = (at: Date): string =>
-  new Date(at.getTime() + INDIAN_OFFSET_MS).toISOString().slice(0, 10);
+export const indianDay = (at: Date): string => indianTimestamp(at).slice(0, 10);
 
 export const indianYear = (at: Date): number =>
   new Date(at.getTime() + INDIAN_OFFSET_MS).getUTCFullYear();

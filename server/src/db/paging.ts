@@ -1,7 +1,17 @@
 import { DEFAULT_PAGE_SIZE, MAX_COUNT } from '@mining-permits/contract/limits';
 import type { Page, Paging } from '@mining-permits/contract/schemas/common';
-import { and, asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { PgSelect, PgTable } from 'drizzle-orm/pg-core';
+import { dayEnd, dayStart } from '@mining-permits/contract/time';
+import {
+  and,
+  asc,
+  desc,
+  gte,
+  lt,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import type { PgColumn, PgSelect, PgTable } from 'drizzle-orm/pg-core';
 import { Refusal } from '../refusal';
 import type { Db } from './store';
 
@@ -73,4 +83,14 @@ export const cappedCount = (
       .where(where)
       .limit(MAX_COUNT)
       .as('capped')
+  );
+
+/** Falls on the Indian days `from` to `to`, either of which may be open. */
+export const onDays = (
+  column: PgColumn,
+  { from, to }: { from?: string; to?: string }
+): SQL | undefined =>
+  and(
+    given(from, day => gte(column, dayStart(day))),
+    given(to, day => lt(column, dayEnd(day)))
   );

@@ -13,6 +13,8 @@ import type { Context, Services } from '../services';
 import type { Api } from './api';
 
 interface WriteOptions {
+  /** For the audit trail, where neither `:id` nor the answer's is the subject. */
+  subjectId?: string;
   /** For the audit trail. Defaults to the body's reason, note or remarks. */
   note?: string;
   /** Stands for a multipart body when a retry is compared with the first try. */
@@ -80,7 +82,9 @@ export function equipRequests(api: Api, { store, clock }: Services): void {
       const answer = await work(context);
       const at = context.now;
       const subjectId =
-        (this.params as { id?: string }).id ?? (answer as { id?: string }).id;
+        options.subjectId ??
+        (this.params as { id?: string }).id ??
+        (answer as { id?: string }).id;
       const note = options.note ?? noteOf(this);
       await Promise.all([
         recordActs(tx, [

@@ -55,6 +55,7 @@ export const permits = pgTable(
     reusedAt: instant(),
     unloadedAt: instant(),
     unloadedBy: uuid(),
+    unloadedAs: text({ enum: ['carrier', 'issuer', 'next_issuer'] }),
     /** The receiver's confirmation. */
     deliveredAt: instant(),
     deliveredKg: integer(),
