@@ -26,10 +26,12 @@ function movableClock() {
 export async function startServer({
   fresh = false,
   embedded = undefined,
+  startAt = undefined,
   ...settings
 } = {}) {
   const { remove, ...location } = await emptyStore({ embedded });
   const clock = movableClock();
+  if (startAt) clock.set(startAt);
   const open = () =>
     openServer({
       ...location,
