@@ -135,12 +135,10 @@ it('shows gate passages, and calls a second trip overused', async () => {
     location: { lat: 25.77, lng: 80.335 },
   });
   const pass = () =>
-    server
-      .as(key)
-      .post('/checkpoint-events', {
-        vehicleRegNo: permit.vehicleRegNo,
-        weightTonnes: 20,
-      });
+    server.as(key).post('/checkpoint-events', {
+      vehicleRegNo: permit.vehicleRegNo,
+      weightTonnes: 20,
+    });
   await pass();
   server.clock.advance(MINUTE_MS);
   await pass();
