@@ -94,6 +94,7 @@ CREATE TABLE "permits" (
 	"reused_at" timestamp (3) with time zone,
 	"unloaded_at" timestamp (3) with time zone,
 	"unloaded_by" uuid,
+	"unloaded_as" text,
 	"delivered_at" timestamp (3) with time zone,
 	"delivered_kg" integer,
 	"cancelled_at" timestamp (3) with time zone,
@@ -148,6 +149,99 @@ CREATE TABLE "stock_entries" (
 	CONSTRAINT "stock_entries_owner_id_seq_pk" PRIMARY KEY("owner_id","seq")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_steps" (
+	"alert_id" uuid NOT NULL,
+	"seq" bigserial NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"officer_id" uuid NOT NULL,
+	"note" text,
+	CONSTRAINT "alert_steps_alert_id_seq_pk" PRIMARY KEY("alert_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"district" text NOT NULL,
+	"reg_no" text NOT NULL,
+	"kind" text NOT NULL,
+	"scope" text,
+	"evidence" jsonb NOT NULL,
+	"hints" jsonb NOT NULL,
+	"hinted" boolean NOT NULL,
+	"state" text NOT NULL,
+	"officer_id" uuid,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "checkpoint_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"checkpoint_id" uuid NOT NULL,
+	"reg_no" text,
+	"first_reading" text,
+	"captured_at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"weight_kg" integer,
+	"gross_kg" integer,
+	"loaded" boolean,
+	"goods_vehicle" boolean,
+	"loading_point" jsonb,
+	"net_kg" integer,
+	"load" text NOT NULL,
+	"permit_id" uuid,
+	"passage_at" timestamp (3) with time zone,
+	"is_scan" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "checkpoints" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"district" text NOT NULL,
+	"location" jsonb NOT NULL,
+	"key_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"retired_at" timestamp (3) with time zone,
+	"last_heard_at" timestamp (3) with time zone,
+	"wrong_clock" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "checkpoints_keyHash_unique" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "desilting_permissions" (
+	"reg_no" text NOT NULL,
+	"from_day" date NOT NULL,
+	"to_day" date NOT NULL,
+	"application_id" uuid NOT NULL,
+	CONSTRAINT "desilting_permissions_reg_no_application_id_pk" PRIMARY KEY("reg_no","application_id")
+);
+--> statement-breakpoint
+CREATE TABLE "event_photos" (
+	"event_id" uuid PRIMARY KEY NOT NULL,
+	"url" text NOT NULL,
+	"district" text NOT NULL,
+	"state" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"read_plate" text,
+	"read_confidence" double precision
+);
+--> statement-breakpoint
+CREATE TABLE "watch_entries" (
+	"area" text NOT NULL,
+	"rank" integer NOT NULL,
+	"subject" text NOT NULL,
+	"key" text NOT NULL,
+	"score" integer NOT NULL,
+	"reasons" jsonb NOT NULL,
+	CONSTRAINT "watch_entries_area_rank_pk" PRIMARY KEY("area","rank")
+);
+--> statement-breakpoint
+CREATE TABLE "watch_runs" (
+	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"computed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"transporter_id" uuid NOT NULL,
@@ -180,4 +274,13 @@ CREATE INDEX "permits_order_id_index" ON "permits" USING btree ("order_id") WHER
 CREATE INDEX "site_terms_site_id_index" ON "site_terms" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "sites_owner_id_index" ON "sites" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "stock_entries_owner_id_kind_seq_index" ON "stock_entries" USING btree ("owner_id","kind","seq") WHERE "stock_entries"."kind" <> 'dispatch';--> statement-breakpoint
+CREATE INDEX "alerts_queue" ON "alerts" USING btree ("state","kind","hinted","created_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_district_queue" ON "alerts" USING btree ("district","state","kind","hinted","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_once" ON "alerts" USING btree ("reg_no","kind","scope");--> statement-breakpoint
+CREATE INDEX "alerts_event_id_index" ON "alerts" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "alerts_created_at_index" ON "alerts" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "alerts_plate_part" ON "alerts" USING gin ("reg_no" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "checkpoint_events_reg_no_captured_at_index" ON "checkpoint_events" USING btree ("reg_no","captured_at");--> statement-breakpoint
+CREATE INDEX "checkpoints_district_id_index" ON "checkpoints" USING btree ("district","id");--> statement-breakpoint
+CREATE INDEX "event_photos_state_received_at_event_id_index" ON "event_photos" USING btree ("state","received_at","event_id") WHERE "event_photos"."state" <> 'done';--> statement-breakpoint
 CREATE INDEX "vehicles_transporter_id_id_index" ON "vehicles" USING btree ("transporter_id","id");

@@ -1,13 +1,19 @@
+import { permitPhrases, permitRefusals } from './permits';
 import { requestRefusals } from './requests';
+import { stockPhrases, stockRefusals } from './stock';
 
 /** Every reason for which the server turns a request down, by its code. */
 export const REFUSALS = {
   ...requestRefusals,
+  ...stockRefusals,
+  ...permitRefusals,
 };
 
 /** Every sentence that the server words. Keys besides codes are `group.kind`. */
 export const PHRASES = {
   ...REFUSALS,
+  ...stockPhrases,
+  ...permitPhrases,
 };
 
 export type RefusalCode = keyof typeof REFUSALS;
