@@ -17,7 +17,10 @@ async function buildServer() {
   await rm(join(root, 'dist', 'chunks'), { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: { cli: 'server/src/cli/main.ts' },
+    entryPoints: {
+      cli: 'server/src/cli/main.ts',
+      plateWorker: 'server/src/surveillance/reader/worker.ts',
+    },
     outdir: 'dist',
     chunkNames: 'chunks/[name]-[hash]',
     bundle: true,

@@ -1,0 +1,13 @@
+/** What a photo shows: a plate's key, or null, and how sure that is (0 to 1). */
+export interface Reading {
+  plate: string | null;
+  confidence: number;
+}
+
+export const NO_READING: Reading = { plate: null, confidence: 0 };
+
+const CONFIDENT = 0.8;
+
+/** Whether a truck may be judged on this reading with no officer looking. */
+export const isConfident = ({ confidence }: Reading): boolean =>
+  confidence >= CONFIDENT;

@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { MINUTE_MS } from '@mining-permits/contract/time';
+import { packagePath } from '../../paths';
+import type { Reading } from './reading';
+
+export const READ_TIMEOUT_MS = MINUTE_MS;
+/** An idle thread ends, which gives the models' memory back. */
+const IDLE_MS = 10 * MINUTE_MS;
+
+function startWorker(): Worker {
+  if (!import.meta.url.endsWith('.ts')) {
+    return new Worker(packagePath('dist', 'plateWorker.js'));
+  }
+  // From source, a thread does not inherit its parent's TypeScript loader.
+  const source = JSON.stringify(new URL('worker.ts', import.meta.url));
+  return new Worker(
+    `import('tsx/esm/api').then(tsx => tsx.tsImport(${source}, ${source}))`,
+    { eval: true }
+  );
+}
+
+let worker: Worker | undefined;
+let idle: NodeJS.Timeout | undefined;
+let turn: Promise<unknown> = Promise.resolve();
+
+function stop(): void {
+  void worker?.terminate();
+  worker = undefined;
+}
+
+async function ask(photo: Uint8Array): Promise<Reading> {
+  clearTimeout(idle);
+  const thread = (worker ??= startWorker().on('error', stop));
+  try {
+    const answer = once(thread, 'message', {
+      signal: AbortSignal.timeout(READ_TIMEOUT_MS),
+    });
+    thread.ref();
+    thread.postMessage(photo);
+    return (await answer)[0] as Reading;
+  } catch (error) {
+    stop();
+    throw error;
+  } finally {
+    thread.unref();
+    idle = setTimeout(stop, IDLE_MS).unref();
+  }
+}
+
+/**
+ * Reads a photo on the process's one reader thread, starting it if need be.
+ * Rejects if the thread dies or hangs; the next photo gets a new one.
+ */
+export function readPhoto(photo: Uint8Array): Promise<Reading> {
+  const reading = turn.then(() => ask(photo));
+  turn = reading.catch(() => {});
+  return reading;
+}
