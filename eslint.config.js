@@ -32,7 +32,13 @@ const appLayers = (...layers) => [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'app/android', 'app/ios']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    'app/android',
+    'app/ios',
+    'app/public',
+  ]),
   js.configs.recommended,
   tseslint.configs.recommended,
   {

@@ -1,5 +1,8 @@
 module.exports = api => ({
   presets: ['babel-preset-expo'],
-  // Jest runs CommonJS, where `import()` must become `require`.
-  plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+  plugins: [
+    'preval',
+    // Jest runs CommonJS, where `import()` must become `require`.
+    ...(api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : []),
+  ],
 });

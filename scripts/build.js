@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
+import { writeOfflineShell } from './offlineShell.js';
 import { trimFonts } from './trimFonts.js';
 
 const root = join(import.meta.dirname, '..');
@@ -61,6 +62,7 @@ async function buildWeb() {
   );
   const files = await readdir(web, { recursive: true });
   await trimFonts(files.map(file => join(web, file)));
+  await writeOfflineShell(web);
   await Promise.all(
     files
       .filter(file => /\.(js|css|ttf|wasm)$/.test(file))

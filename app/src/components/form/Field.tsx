@@ -43,8 +43,11 @@ export function Field<Values extends FieldValues, Value = string>({
   hint,
   optional,
   check,
+  notReady,
   children,
 }: FieldProps<Values, Value> & {
+  /** Why the form cannot be sent yet, whatever the value. */
+  notReady?: string | false;
   children: (field: FieldHandle<Value>) => ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
@@ -53,6 +56,7 @@ export function Field<Values extends FieldValues, Value = string>({
     name,
     rules: {
       validate: value =>
+        notReady ||
         (isBlank(value) ? !optional && t('form.required') : check?.(value)) ||
         true,
     },

@@ -1,0 +1,3 @@
+/** The state's towns, the largest first. */
+declare const rows: [name: string, lng: number, lat: number][];
+export default rows;
