@@ -47,3 +47,6 @@ export function outcomeOf<Result>(decide: () => Result): Result | Refusal {
 
 /** A reason not to start or to run a command, fit to show to the operator. */
 export class OperatorError extends Error {}
+
+/** Another process has the embedded database open. */
+export class FolderInUse extends OperatorError {}

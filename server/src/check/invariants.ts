@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { statement } from '../db/prepared';
+import { rowsOf, statement } from '../db/prepared';
 import type { Db } from '../db/store';
 import { permitIdIn } from '../permits/qr';
 import type { Services } from '../services';
@@ -103,9 +103,9 @@ export async function auditStore(
   const { db } = services.store;
   const findings: [string, string[]][] = [];
   for (const [fault, culprits] of Object.entries(INVARIANTS)) {
-    const rows = await statement<{ name: string }>(
+    const rows = await rowsOf<{ name: string }>(db,
       sql`select name::text from (${culprits}) as culprits(name) limit ${EXAMPLES}`
-    )(db);
+    );
     findings.push([fault, rows.map(({ name }) => name)]);
   }
   findings.push([

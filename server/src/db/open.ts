@@ -9,16 +9,19 @@ export interface StoreLocation {
   databaseUrl?: string;
 }
 
-export async function openStore({
-  dataDir,
-  databaseUrl,
-}: StoreLocation): Promise<Store> {
+/** The store as it is, whatever its format. */
+export async function connectStore({ dataDir, databaseUrl }: StoreLocation): Promise<Store> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const store = databaseUrl
+  return databaseUrl
     ? openPostgres(databaseUrl)
-    : await (await import('./embedded')).openEmbedded(dataDir);
+    : (await import('./embedded')).openEmbedded(dataDir);
+}
+
+/** The store in this release's format. */
+export async function openStore(location: StoreLocation): Promise<Store> {
+  const store = await connectStore(location);
   try {
-    await migrate(store);
+    await store.transaction(migrate);
     return store;
   } catch (error) {
     await store.close();

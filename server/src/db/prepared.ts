@@ -41,6 +41,10 @@ export function statement<Row = never>(
     ((await run(db, values)) as { rows: Row[] }).rows;
 }
 
+/** The rows of hand-written SQL that is run only now and then. */
+export const rowsOf = async <Row>(db: Db, text: SQL): Promise<Row[]> =>
+  ((await db.execute(text)) as { rows: Row[] }).rows;
+
 /** `column = any(:name)`, for a placeholder that holds an array. */
 export const anyOf = (column: SQLWrapper, name: string): SQL =>
   sql`${column} = any(${sql.placeholder(name)})`;
