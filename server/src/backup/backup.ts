@@ -19,7 +19,9 @@ type Add = (name: string, content: string | Buffer) => Promise<void>;
 
 /** Every table as it stood at one instant. Gives the number of rows. */
 async function addTables(tx: Db, add: Add): Promise<number> {
-  await tx.execute(sql`set transaction isolation level repeatable read, read only`);
+  await tx.execute(
+    sql`set transaction isolation level repeatable read, read only`
+  );
   const manifest: Manifest = { format: await formatOf(tx) };
   await add(MANIFEST, JSON.stringify(manifest));
 
@@ -34,9 +36,15 @@ async function addTables(tx: Db, add: Add): Promise<number> {
       declare reader no scroll cursor for
       select row_to_json(whole_row)::text as json from ${sql.identifier(name)} as whole_row`);
     for (let part = 0; ; part++) {
-      const rows = await rowsOf<{ json: string }>(tx, sql.raw(`fetch ${ROWS_AN_ENTRY} from reader`));
+      const rows = await rowsOf<{ json: string }>(
+        tx,
+        sql.raw(`fetch ${ROWS_AN_ENTRY} from reader`)
+      );
       if (rows.length === 0) break;
-      await add(`${TABLES}/${name}/${part}.json`, `[${rows.map(({ json }) => json).join()}]`);
+      await add(
+        `${TABLES}/${name}/${part}.json`,
+        `[${rows.map(({ json }) => json).join()}]`
+      );
       count += rows.length;
     }
     await tx.execute(sql`close reader`);
@@ -52,20 +60,31 @@ async function addFiles(dataDir: string, add: Add): Promise<number> {
   for await (const entry of await opendir(folder, { recursive: true })) {
     if (!entry.isFile()) continue;
     const path = join(entry.parentPath, entry.name);
-    await add(relative(dataDir, path).replaceAll(sep, posix.sep), await readFile(path));
+    await add(
+      relative(dataDir, path).replaceAll(sep, posix.sep),
+      await readFile(path)
+    );
     count++;
   }
   return count;
 }
 
 /** Writes records, files and signing keys to `file`, which appears only whole. */
-export async function backUp(store: Store, dataDir: string, file: string): Promise<string> {
-  if (existsSync(file)) throw new OperatorError(`${file} exists. Choose another name.`);
+export async function backUp(
+  store: Store,
+  dataDir: string,
+  file: string
+): Promise<string> {
+  if (existsSync(file))
+    throw new OperatorError(`${file} exists. Choose another name.`);
   const partial = `${file}.partial`;
   const archive = pack();
   const add: Add = promisify(
-    (name: string, content: string | Buffer, done: (error?: Error | null) => void) =>
-      archive.entry({ name, mode: 0o600 }, content, done)
+    (
+      name: string,
+      content: string | Buffer,
+      done: (error?: Error | null) => void
+    ) => archive.entry({ name, mode: 0o600 }, content, done)
   );
   const fill = async (): Promise<string> => {
     const rows = await store.transaction(tx => addTables(tx, add));

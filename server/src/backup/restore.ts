@@ -16,14 +16,17 @@ const TABLE_ENTRY = new RegExp(`^${TABLES}/(\\w+)/\\d+\\.json$`);
 const FILE_ENTRY = new RegExp(`^${FILES}(/\\w[\\w.-]*)+$`);
 
 const notABackup = (file: string, cause: string): OperatorError =>
-  new OperatorError(`${file} is not a whole backup (${cause}). Nothing was restored.`);
+  new OperatorError(
+    `${file} is not a whole backup (${cause}). Nothing was restored.`
+  );
 
 /** Gzip's own checksum tells a cut or damaged archive. */
 async function* entriesOf(file: string): AsyncGenerator<[string, Buffer]> {
   const archive = extract();
   pipeline(createReadStream(file), createGunzip(), archive, () => {});
   try {
-    for await (const entry of archive) yield [entry.header.name, await buffer(entry)];
+    for await (const entry of archive)
+      yield [entry.header.name, await buffer(entry)];
   } catch (error) {
     throw notABackup(file, (error as Error).message);
   }
@@ -31,23 +34,35 @@ async function* entriesOf(file: string): AsyncGenerator<[string, Buffer]> {
 
 /** Lets tables load in any order. Gives the SQL that finishes the load. */
 async function loosen(tx: Db): Promise<string[]> {
-  const keys = await rowsOf<{ drop: string; add: string }>(tx, sql`
+  const keys = await rowsOf<{ drop: string; add: string }>(
+    tx,
+    sql`
     select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
       format('alter table %s add constraint %I %s', conrelid::regclass, conname,
         pg_get_constraintdef(oid)) as add
-    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`);
+    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`
+  );
   for (const { drop } of keys) await tx.execute(sql.raw(drop));
-  const serials = await rowsOf<{ reset: string }>(tx, sql`
+  const serials = await rowsOf<{ reset: string }>(
+    tx,
+    sql`
     select format('select setval(pg_get_serial_sequence(%L, %L), max(%I)) from %I',
       table_name, column_name, column_name, table_name) as reset
     from information_schema.columns
-    where table_schema = current_schema() and column_default like 'nextval(%'`);
-  return [...keys.map(({ add }) => add), ...serials.map(({ reset }) => reset), 'analyze'];
+    where table_schema = current_schema() and column_default like 'nextval(%'`
+  );
+  return [
+    ...keys.map(({ add }) => add),
+    ...serials.map(({ reset }) => reset),
+    'analyze',
+  ];
 }
 
 async function load(tx: Db, dataDir: string, file: string): Promise<void> {
   if ((await formatOf(tx)) > 0) {
-    throw new OperatorError('There is a store here already. Restore into a new folder or an empty database.');
+    throw new OperatorError(
+      'There is a store here already. Restore into a new folder or an empty database.'
+    );
   }
   let finishing: string[] | undefined;
   for await (const [name, content] of entriesOf(file)) {
@@ -74,5 +89,8 @@ async function load(tx: Db, dataDir: string, file: string): Promise<void> {
 }
 
 /** All or nothing, into an empty store, from this or any earlier release. */
-export const restore = (store: Store, dataDir: string, file: string): Promise<void> =>
-  store.transaction(tx => load(tx, dataDir, file));
+export const restore = (
+  store: Store,
+  dataDir: string,
+  file: string
+): Promise<void> => store.transaction(tx => load(tx, dataDir, file));

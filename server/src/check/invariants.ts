@@ -103,7 +103,8 @@ export async function auditStore(
   const { db } = services.store;
   const findings: [string, string[]][] = [];
   for (const [fault, culprits] of Object.entries(INVARIANTS)) {
-    const rows = await rowsOf<{ name: string }>(db,
+    const rows = await rowsOf<{ name: string }>(
+      db,
       sql`select name::text from (${culprits}) as culprits(name) limit ${EXAMPLES}`
     );
     findings.push([fault, rows.map(({ name }) => name)]);

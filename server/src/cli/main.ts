@@ -3,12 +3,16 @@ import { Command } from 'commander';
 import packageJson from 'mining-permits/package.json';
 import { isOutage } from '../db/failures';
 import { OperatorError } from '../refusal';
+import { backupCommand, checkCommand, restoreCommand } from './operate';
 import { serveCommand } from './serve';
 
 const program = new Command('mining-permits')
   .description(packageJson.description)
   .version(packageJson.version)
-  .addCommand(serveCommand);
+  .addCommand(serveCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(checkCommand);
 
 try {
   await program.parseAsync();

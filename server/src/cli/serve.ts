@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { adminExists } from '../db/admins';
 import { startJobs } from '../jobs';
 import { openServer, type Server, type ServerOptions } from '../open';
+import { takeOrders } from '../operator/control';
 import { storeLocation, withServeFlags, type ServeFlags } from './options';
 
 export const serverOptions = (flags: ServeFlags): ServerOptions => ({
@@ -15,17 +16,23 @@ export const serverOptions = (flags: ServeFlags): ServerOptions => ({
 /** Listens until SIGINT or SIGTERM, then finishes what is under way. */
 export async function runUntilStopped(
   server: Server,
-  { port, host }: ServeFlags
+  flags: ServeFlags
 ): Promise<void> {
   const stopped = new Promise(resolve => {
     process.once('SIGINT', resolve).once('SIGTERM', resolve);
   });
+  const { store } = server.services;
+  const { dataDir, databaseUrl } = storeLocation(flags);
   try {
+    const { port, host } = flags;
     const address = await server.app.listen({ port, host });
+    const stopOrders = databaseUrl
+      ? undefined
+      : await takeOrders({ store, dataDir });
     const stopJobs = startJobs(server.services, server.app.log);
     console.log(`Mining Permits is at ${address}`);
     await stopped;
-    await stopJobs();
+    await Promise.all([stopJobs(), stopOrders?.()]);
   } finally {
     await server.close();
   }

@@ -42,7 +42,9 @@ export async function migrate(tx: Db, format?: number): Promise<void> {
     );
   }
   if (applied === 0) {
-    await tx.execute(sql`create table ${migrations} (version integer primary key)`);
+    await tx.execute(
+      sql`create table ${migrations} (version integer primary key)`
+    );
   }
   for (const [index, file] of files.slice(0, format).entries()) {
     if (index < applied) continue;

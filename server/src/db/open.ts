@@ -10,7 +10,10 @@ export interface StoreLocation {
 }
 
 /** The store as it is, whatever its format. */
-export async function connectStore({ dataDir, databaseUrl }: StoreLocation): Promise<Store> {
+export async function connectStore({
+  dataDir,
+  databaseUrl,
+}: StoreLocation): Promise<Store> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   return databaseUrl
     ? openPostgres(databaseUrl)
