@@ -1,3 +1,24 @@
+CREATE TABLE "guesses" (
+	"target" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "role_documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"number" text NOT NULL,
+	"file_url" text,
+	"verified" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -13,6 +34,8 @@ CREATE TABLE "users" (
 	"district" text,
 	"status" text NOT NULL,
 	"status_reason" text,
+	"approved_at" timestamp (3) with time zone,
+	"alert_notice" text DEFAULT 'all' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_mobile_unique" UNIQUE("mobile")
 );
@@ -40,6 +63,20 @@ CREATE TABLE "installation" (
 	"token_secret" text NOT NULL,
 	"setup_code" text NOT NULL,
 	"demo" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "file_holders" (
+	"file_id" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"district" text,
+	CONSTRAINT "file_holders_file_id_record_id_pk" PRIMARY KEY("file_id","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"content_type" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "lease_years" (
@@ -110,8 +147,11 @@ CREATE TABLE "site_terms" (
 	"valid_to" date NOT NULL,
 	"mineral" text,
 	"boundary" jsonb,
+	"box" jsonb,
 	"area_ha" double precision,
 	"annual_cap_kg" bigint,
+	"file_url" text,
+	"rejection" text,
 	"submitted_at" timestamp (3) with time zone NOT NULL,
 	"approved_at" timestamp (3) with time zone,
 	"superseded_at" timestamp (3) with time zone
@@ -122,6 +162,7 @@ CREATE TABLE "sites" (
 	"kind" text NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"number" text NOT NULL,
+	"number_key" text NOT NULL,
 	"district" text NOT NULL,
 	"terms_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -249,18 +290,32 @@ CREATE TABLE "vehicles" (
 	"class" text NOT NULL,
 	"capacity_kg" integer NOT NULL,
 	"tare_kg" integer,
+	"file_url" text,
 	"checked_at" timestamp (3) with time zone,
 	"block_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "vehicles_regNo_unique" UNIQUE("reg_no")
 );
 --> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "role_documents" ADD CONSTRAINT "role_documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "site_terms" ADD CONSTRAINT "site_terms_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_holders" ADD CONSTRAINT "file_holders_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_terms" ADD CONSTRAINT "site_terms_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_transporter_id_users_id_fk" FOREIGN KEY ("transporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "role_documents_user_id_index" ON "role_documents" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_role_id_index" ON "users" USING btree ("role","id");--> statement-breakpoint
+CREATE INDEX "users_district_id_index" ON "users" USING btree ("district","id");--> statement-breakpoint
+CREATE INDEX "users_status_id_index" ON "users" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "users_name_part" ON "users" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_mobile_part" ON "users" USING gin ("mobile" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "audit_by_officers" ON "audit_entries" USING btree ("seq") WHERE "audit_entries"."by_officer";--> statement-breakpoint
+CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "audit_by_actor" ON "audit_entries" USING btree ("actor_id","seq") WHERE "audit_entries"."by_officer";--> statement-breakpoint
 CREATE INDEX "idempotent_answers_at_index" ON "idempotent_answers" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "files_uploader_id_created_at_index" ON "files" USING btree ("uploader_id","created_at");--> statement-breakpoint
 CREATE INDEX "permit_checks_permit_id_seq_index" ON "permit_checks" USING btree ("permit_id","seq");--> statement-breakpoint
 CREATE INDEX "permit_checks_user_id_at_index" ON "permit_checks" USING btree ("user_id","at") WHERE "permit_checks"."via" <> 'qr';--> statement-breakpoint
 CREATE INDEX "permits_reg_no_issued_at_id_index" ON "permits" USING btree ("reg_no","issued_at","id");--> statement-breakpoint
@@ -272,7 +327,9 @@ CREATE INDEX "permits_type_issued_at_id_index" ON "permits" USING btree ("type",
 CREATE INDEX "permits_receiver_id_issued_at_id_index" ON "permits" USING btree ("receiver_id","issued_at","id") WHERE "permits"."receiver_id" is not null;--> statement-breakpoint
 CREATE INDEX "permits_order_id_index" ON "permits" USING btree ("order_id") WHERE "permits"."order_id" is not null;--> statement-breakpoint
 CREATE INDEX "site_terms_site_id_index" ON "site_terms" USING btree ("site_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "site_terms_proposed" ON "site_terms" USING btree ("site_id") WHERE "site_terms"."approved_at" is null;--> statement-breakpoint
 CREATE INDEX "sites_owner_id_index" ON "sites" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sites_number" ON "sites" USING btree ("kind","number_key");--> statement-breakpoint
 CREATE INDEX "stock_entries_owner_id_kind_seq_index" ON "stock_entries" USING btree ("owner_id","kind","seq") WHERE "stock_entries"."kind" <> 'dispatch';--> statement-breakpoint
 CREATE INDEX "alerts_queue" ON "alerts" USING btree ("state","kind","hinted","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_district_queue" ON "alerts" USING btree ("district","state","kind","hinted","created_at","id");--> statement-breakpoint
@@ -283,4 +340,7 @@ CREATE INDEX "alerts_plate_part" ON "alerts" USING gin ("reg_no" gin_trgm_ops);-
 CREATE INDEX "checkpoint_events_reg_no_captured_at_index" ON "checkpoint_events" USING btree ("reg_no","captured_at");--> statement-breakpoint
 CREATE INDEX "checkpoints_district_id_index" ON "checkpoints" USING btree ("district","id");--> statement-breakpoint
 CREATE INDEX "event_photos_state_received_at_event_id_index" ON "event_photos" USING btree ("state","received_at","event_id") WHERE "event_photos"."state" <> 'done';--> statement-breakpoint
-CREATE INDEX "vehicles_transporter_id_id_index" ON "vehicles" USING btree ("transporter_id","id");
+CREATE INDEX "vehicles_transporter_id_id_index" ON "vehicles" USING btree ("transporter_id","id");--> statement-breakpoint
+CREATE INDEX "vehicles_unchecked" ON "vehicles" USING btree ("id") WHERE "vehicles"."checked_at" is null;--> statement-breakpoint
+CREATE INDEX "vehicles_blocked" ON "vehicles" USING btree ("id") WHERE "vehicles"."block_reason" is not null;--> statement-breakpoint
+CREATE INDEX "vehicles_plate_part" ON "vehicles" USING gin ("reg_no" gin_trgm_ops);

@@ -1,5 +1,16 @@
+import { accountsArea } from './accounts/routes';
+import { filesArea } from './files/routes';
+import { sitesArea } from './sites/routes';
+import { vehiclesArea } from './vehicles/routes';
 import type { Area } from './http/api';
 import { permitsArea } from './permits/routes';
 import { stockArea } from './stock/routes';
 
-export const AREAS: Area[] = [stockArea, permitsArea];
+export const AREAS: Area[] = [
+  accountsArea,
+  filesArea,
+  sitesArea,
+  vehiclesArea,
+  stockArea,
+  permitsArea,
+];

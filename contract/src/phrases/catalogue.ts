@@ -1,3 +1,5 @@
+import { accountPhrases, accountRefusals } from './accounts';
+import { sitePhrases, siteRefusals } from './sites';
 import { permitPhrases, permitRefusals } from './permits';
 import { requestRefusals } from './requests';
 import { stockPhrases, stockRefusals } from './stock';
@@ -5,6 +7,8 @@ import { stockPhrases, stockRefusals } from './stock';
 /** Every reason for which the server turns a request down, by its code. */
 export const REFUSALS = {
   ...requestRefusals,
+  ...accountRefusals,
+  ...siteRefusals,
   ...stockRefusals,
   ...permitRefusals,
 };
@@ -12,6 +16,8 @@ export const REFUSALS = {
 /** Every sentence that the server words. Keys besides codes are `group.kind`. */
 export const PHRASES = {
   ...REFUSALS,
+  ...accountPhrases,
+  ...sitePhrases,
   ...stockPhrases,
   ...permitPhrases,
 };

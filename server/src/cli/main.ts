@@ -3,7 +3,12 @@ import { Command } from 'commander';
 import packageJson from 'mining-permits/package.json';
 import { isOutage } from '../db/failures';
 import { OperatorError } from '../refusal';
-import { backupCommand, checkCommand, restoreCommand } from './operate';
+import {
+  backupCommand,
+  checkCommand,
+  resetAdminCommand,
+  restoreCommand,
+} from './operate';
 import { serveCommand } from './serve';
 
 const program = new Command('mining-permits')
@@ -12,7 +17,8 @@ const program = new Command('mining-permits')
   .addCommand(serveCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
-  .addCommand(checkCommand);
+  .addCommand(checkCommand)
+  .addCommand(resetAdminCommand);
 
 try {
   await program.parseAsync();

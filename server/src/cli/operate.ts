@@ -62,3 +62,10 @@ export const restoreCommand = withStoreFlags(new Command('restore'))
 export const checkCommand = withStoreFlags(new Command('check'))
   .description("audit the store's invariants; exits with 1 if any is broken")
   .action((flags: StoreFlags) => operate(flags, 'check'));
+
+export const resetAdminCommand = withStoreFlags(new Command('reset-admin'))
+  .description("print a one-time code that resets an admin's password")
+  .argument('[mobile]', "the admin's mobile number, if there are several")
+  .action((mobile: string | undefined, flags: StoreFlags) =>
+    operate(flags, 'resetAdmin', mobile)
+  );

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { lockNames } from './locks';
 import type { Db } from './store';
 import { users } from './tables/accounts';
 
@@ -10,3 +11,7 @@ export async function adminExists(db: Db): Promise<boolean> {
     .limit(1);
   return admins.length > 0;
 }
+
+/** Held by whatever makes the first admin or might remove the last. */
+export const lockAdmins = (tx: Db): Promise<void> =>
+  lockNames(tx, 'account', ['admins']);

@@ -42,6 +42,8 @@ export async function migrate(tx: Db, format?: number): Promise<void> {
     );
   }
   if (applied === 0) {
+    // The first migration's indexes need it.
+    await tx.execute(sql`create extension if not exists pg_trgm`);
     await tx.execute(
       sql`create table ${migrations} (version integer primary key)`
     );

@@ -1,3 +1,4 @@
+import { adminResetCode } from '../accounts/passwords';
 import { backUp } from '../backup/backup';
 import { auditStore } from '../check/invariants';
 import { loadKeys } from '../db/keys';
@@ -28,6 +29,12 @@ export const OPERATIONS = {
     if (faults.length > 0) throw new OperatorError(faults.join('\n'));
     return 'The store is sound.';
   },
+
+  resetAdmin: ({ store }: Site, mobile: string) =>
+    store.transaction(async tx => {
+      await migrate(tx);
+      return adminResetCode(tx, mobile, new Date());
+    }),
 } satisfies Record<string, (site: Site, argument: string) => Promise<string>>;
 
 export type Operation = keyof typeof OPERATIONS;

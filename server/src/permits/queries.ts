@@ -2,7 +2,6 @@ import {
   parsePermitNumber,
   permitNumber,
 } from '@mining-permits/contract/permitTerms';
-import { plateKey } from '@mining-permits/contract/plates';
 import { hasRole, OFFICERS, SELLERS } from '@mining-permits/contract/roles';
 import type { Page } from '@mining-permits/contract/schemas/common';
 import type {
@@ -12,12 +11,13 @@ import type {
   PermitQuery,
 } from '@mining-permits/contract/schemas/permits';
 import { squeeze } from '@mining-permits/contract/typing';
-import { and, desc, eq, inArray, like, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { cappedCount, given, mapPage, onDays, pageOf } from '../db/paging';
 import { anyOf, prepared } from '../db/prepared';
 import { users } from '../db/tables/accounts';
 import { permits, permitSequences } from '../db/tables/permits';
 import { vehicles } from '../db/tables/vehicles';
+import { wherePlateHas } from '../vehicles/queries';
 import { found } from '../refusal';
 import type { Actor, Context } from '../services';
 import { actionsFor, maySee } from './powers';
@@ -87,12 +87,7 @@ export async function listPermits(
     db
       .select({ regNo: vehicles.regNo })
       .from(vehicles)
-      .where(
-        or(
-          like(vehicles.regNo, `%${squeeze(part)}%`),
-          eq(vehicles.regNo, plateKey(part) ?? '')
-        )
-      );
+      .where(wherePlateHas(part));
   const page = await pageOf(
     selectPermits(db),
     {

@@ -1,5 +1,4 @@
 import { toTonnes } from '@mining-permits/contract/quantities';
-import { DIRECTORATE, hasRole } from '@mining-permits/contract/roles';
 import type { Page } from '@mining-permits/contract/schemas/common';
 import type {
   LedgerQuery,
@@ -8,29 +7,12 @@ import type {
   StockQuery,
 } from '@mining-permits/contract/schemas/stock';
 import { and, eq, getTableColumns } from 'drizzle-orm';
+import { visibleUser } from '../accounts/users';
 import { given, mapPage, onDays, pageOf } from '../db/paging';
-import { users } from '../db/tables/accounts';
 import { permits } from '../db/tables/permits';
 import { balances, stockEntries } from '../db/tables/stock';
-import { found } from '../refusal';
 import type { Context } from '../services';
 import type { Entry } from './ledger';
-
-/** Whose stock is meant: the caller's, or one that an officer oversees. */
-export async function ownerFor(
-  { db, actor }: Context,
-  ownerId = actor.id
-): Promise<Pick<typeof users.$inferSelect, 'id' | 'role'>> {
-  if (ownerId === actor.id) return actor;
-  const [owner] = await db
-    .select({ id: users.id, role: users.role, district: users.district })
-    .from(users)
-    .where(eq(users.id, ownerId));
-  const oversees =
-    hasRole(actor, DIRECTORATE) ||
-    (actor.role === 'district_officer' && actor.district === owner?.district);
-  return found(oversees ? owner : undefined);
-}
 
 export const presentEntry = (
   entry: Entry,
@@ -52,7 +34,7 @@ export async function listBalances(
   context: Context,
   query: StockQuery
 ): Promise<Page<StockBalance>> {
-  const owner = await ownerFor(context, query.ownerId);
+  const owner = await visibleUser(context, query.ownerId);
   const page = await pageOf(
     context.db.select().from(balances).$dynamic(),
     {
@@ -73,7 +55,7 @@ export async function listEntries(
   context: Context,
   query: LedgerQuery
 ): Promise<Page<StockEntry>> {
-  const owner = await ownerFor(context, query.ownerId);
+  const owner = await visibleUser(context, query.ownerId);
   const page = await pageOf(
     context.db
       .select({ ...getTableColumns(stockEntries), number: permits.number })

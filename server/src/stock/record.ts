@@ -7,12 +7,13 @@ import type {
 } from '@mining-permits/contract/schemas/stock';
 import { indianDay } from '@mining-permits/contract/time';
 import { and, eq, gte } from 'drizzle-orm';
+import { visibleUser } from '../accounts/users';
 import { sites, siteTerms } from '../db/tables/sites';
 import { receivePermit } from '../permits/endings';
 import { Refusal } from '../refusal';
 import type { Context } from '../services';
 import { moveStock } from './ledger';
-import { ownerFor, presentEntry } from './queries';
+import { presentEntry } from './queries';
 
 async function mines(
   { db, actor, now }: Context,
@@ -65,7 +66,7 @@ export async function recordEntry(
   input: NewStockEntry
 ): Promise<StockEntry> {
   const { kind, mineral, qtyTonnes, permitId, reason = null } = input;
-  const owner = await ownerFor(context, input.ownerId);
+  const owner = await visibleUser(context, input.ownerId);
   if (kind === 'adjustment') checkAdjustment(context, input);
   else if (owner.id !== context.actor.id) throw new Refusal('forbidden');
   else if (qtyTonnes <= 0) {

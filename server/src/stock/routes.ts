@@ -11,10 +11,11 @@ import {
   StockEntry,
   StockQuery,
 } from '@mining-permits/contract/schemas/stock';
+import { visibleUser } from '../accounts/users';
 import type { Area } from '../http/api';
 import { sendCsv } from '../http/csv';
 import { ledgerRows } from './ledgerCsv';
-import { listBalances, listEntries, ownerFor } from './queries';
+import { listBalances, listEntries } from './queries';
 import { recordEntry } from './record';
 
 const readers = { access: [...RECEIVERS, ...OFFICERS] };
@@ -55,7 +56,7 @@ export const stockArea: Area = {
       },
       async (request, reply) => {
         // Refuse before the download starts.
-        await ownerFor(request.context(), request.query.ownerId);
+        await visibleUser(request.context(), request.query.ownerId);
         return sendCsv(
           reply,
           'stock-ledger.csv',

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigserial,
   boolean,
@@ -30,13 +31,25 @@ export const idempotentAnswers = pgTable(
 );
 
 /** Append-only. */
-export const auditEntries = pgTable('audit_entries', {
-  seq: bigserial({ mode: 'number' }).primaryKey(),
-  at: instant().notNull(),
-  /** Null for the server's own acts and the command line's. */
-  actorId: uuid(),
-  byOfficer: boolean().notNull(),
-  action: text().notNull(),
-  subjectId: uuid(),
-  note: text(),
-});
+export const auditEntries = pgTable(
+  'audit_entries',
+  {
+    seq: bigserial({ mode: 'number' }).primaryKey(),
+    at: instant().notNull(),
+    /** Null for the server's own acts and the command line's. */
+    actorId: uuid(),
+    byOfficer: boolean().notNull(),
+    action: text().notNull(),
+    subjectId: uuid(),
+    note: text(),
+  },
+  table => [
+    index('audit_by_officers')
+      .on(table.seq)
+      .where(sql`${table.byOfficer}`),
+    index().on(table.subjectId),
+    index('audit_by_actor')
+      .on(table.actorId, table.seq)
+      .where(sql`${table.byOfficer}`),
+  ]
+);

@@ -1,4 +1,5 @@
 import { VEHICLE_CLASSES } from '@mining-permits/contract/enums';
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from '../columns';
 import { users } from './accounts';
@@ -15,10 +16,20 @@ export const vehicles = pgTable(
     class: text({ enum: VEHICLE_CLASSES }).notNull(),
     capacityKg: integer().notNull(),
     tareKg: integer(),
+    fileUrl: text(),
     checkedAt: instant(),
     /** Set while the vehicle is blocked. */
     blockReason: text(),
     createdAt: instant().notNull(),
   },
-  table => [index().on(table.transporterId, table.id)]
+  table => [
+    index().on(table.transporterId, table.id),
+    index('vehicles_unchecked')
+      .on(table.id)
+      .where(sql`${table.checkedAt} is null`),
+    index('vehicles_blocked')
+      .on(table.id)
+      .where(sql`${table.blockReason} is not null`),
+    index('vehicles_plate_part').using('gin', table.regNo.op('gin_trgm_ops')),
+  ]
 );
