@@ -111,5 +111,6 @@ describe('decoding', () => {
     const guess = consensus(views.map(text => decode(...text)));
     expect(guess.text).toBe('UP32AK1234');
     expect(guess.chance).toBeCloseTo(2 / 3, 1);
+    expect(guess.lead).toBeCloseTo(1 / 3, 1);
   });
 });

@@ -100,16 +100,16 @@ export function decodePlate(lines: Frame[][]): Chances {
 export interface Guess {
   text: string;
   chance: number;
+  /** Over the next likeliest plate. A close second marks a doubtful symbol. */
+  lead: number;
 }
 
 /** The plate with the best mean chance over several views. */
 export function consensus(views: Chances[]): Guess {
-  let best: Guess = { text: '', chance: 0 };
-  for (const text of new Set(views.flatMap(view => [...view.keys()]))) {
-    const chance =
-      views.reduce((sum, view) => sum + (view.get(text) ?? 0), 0) /
-      views.length;
-    if (chance > best.chance) best = { text, chance };
-  }
-  return best;
+  const means: Chances = new Map();
+  for (const [text, chance] of views.flatMap(view => [...view]))
+    means.set(text, (means.get(text) ?? 0) + chance / views.length);
+  const [best, second] = [...means].sort(([, a], [, b]) => b - a);
+  const [text, chance] = best ?? ['', 0];
+  return { text, chance, lead: chance - (second?.[1] ?? 0) };
 }

@@ -37,7 +37,7 @@ function verdict(sightings: Sighting[]): Reading {
     others.some(
       ({ text, chance }) => chance > PRESENT && plateKey(text) !== plate
     );
-  const confidence = doubtful ? best.chance / 2 : best.chance;
+  const confidence = doubtful ? best.lead / 2 : best.lead;
   return { plate, confidence: Math.round(confidence * 1000) / 1000 };
 }
 

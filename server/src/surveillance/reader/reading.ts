@@ -6,7 +6,7 @@ export interface Reading {
 
 export const NO_READING: Reading = { plate: null, confidence: 0 };
 
-const CONFIDENT = 0.8;
+const CONFIDENT = 0.75;
 
 /** Whether a truck may be judged on this reading with no officer looking. */
 export const isConfident = ({ confidence }: Reading): boolean =>
