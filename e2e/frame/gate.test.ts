@@ -77,7 +77,7 @@ test('a forgotten password is reset with an officer’s code', async () => {
     `/users/${citizen.id}/reset-code`
   );
   const page = await app.open();
-  await page.press('Forgot it?');
+  await page.press('Forgot password?');
   await page.enter({
     'Reset code': code,
     'Mobile number': citizen.mobile,

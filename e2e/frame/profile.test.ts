@@ -48,6 +48,17 @@ test('Home’s counts fail and retry alone', async () => {
   await page.sees('Nothing needs your attention');
 });
 
+test('a call that hangs shows a spinner, then offers a retry', async () => {
+  const page = await app.open(await app.people.citizen());
+  await page.route('**/api/home', () => {});
+  await page.reload();
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
+  await page.sees('The server is taking too long – try again');
+  await page.unroute('**/api/home');
+  await page.press('Try again');
+  await page.sees('Nothing needs your attention');
+});
+
 test('a screen whose script cannot be fetched offers a retry', async () => {
   const citizen = await app.people.citizen();
   const page = await app.open(undefined, { serviceWorkers: 'block' });

@@ -11,7 +11,7 @@ export const gate = {
   newHere: { en: 'I am new', hi: 'नया खाता' },
   password: { en: 'Password', hi: 'पासवर्ड' },
   newPassword: { en: 'New password', hi: 'नया पासवर्ड' },
-  forgot: { en: 'Forgot it?', hi: 'पासवर्ड भूल गए?' },
+  forgot: { en: 'Forgot password?', hi: 'पासवर्ड भूल गए?' },
   signOut: { en: 'Sign out', hi: 'साइन आउट करें' },
   signOutWarning: {
     en: 'Drafts and permits saved on this device will be removed.',

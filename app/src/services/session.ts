@@ -4,6 +4,7 @@ import { restoreQueries } from '../api/persistedQueries';
 import { queryClient } from '../api/queryClient';
 import { store } from '../store';
 import { sessionSlice } from '../store/session';
+import { hideToast } from './toast';
 import { tokenVault } from './tokenVault';
 import { userStorage } from './userStorage';
 
@@ -11,6 +12,7 @@ const { opened, userChanged, closed } = sessionSlice.actions;
 const OWNER = 'owner';
 
 function open(session: Session): void {
+  hideToast();
   queryClient.clear();
   restoreQueries(queryClient);
   store.dispatch(opened(session));
