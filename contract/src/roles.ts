@@ -15,6 +15,11 @@ export const OFFICERS = ['district_officer', ...DIRECTORATE] as const;
 /** May be named as a permit's receiver, order or no order. */
 export const RECEIVERS = [...SELLERS, 'department'] as const;
 
+/** Order from the marketplace. */
+export const BUYERS = [...PUBLIC_ROLES, 'department'] as const;
+/** Have orders to follow: their own or, for the directorate, all. */
+export const ORDER_ROLES = [...SELF_ROLES, ...DIRECTORATE] as const;
+
 export const ROLES = [...SELF_ROLES, ...OFFICERS] as const;
 export type Role = (typeof ROLES)[number];
 

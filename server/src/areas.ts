@@ -3,6 +3,7 @@ import { filesArea } from './files/routes';
 import { sitesArea } from './sites/routes';
 import { vehiclesArea } from './vehicles/routes';
 import type { Area } from './http/api';
+import { marketArea } from './market/routes';
 import { permitsArea } from './permits/routes';
 import { stockArea } from './stock/routes';
 
@@ -13,4 +14,5 @@ export const AREAS: Area[] = [
   vehiclesArea,
   stockArea,
   permitsArea,
+  marketArea,
 ];

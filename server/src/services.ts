@@ -11,6 +11,8 @@ export interface Settings {
   dataDir: string;
   demo: boolean;
   testPayments: boolean;
+  /** A real payment service. `testPayments` takes its place. */
+  paymentService?: { url: string; secret: string };
 }
 
 export interface Services {

@@ -1,5 +1,6 @@
 import { accountPhrases, accountRefusals } from './accounts';
 import { sitePhrases, siteRefusals } from './sites';
+import { marketPhrases, marketRefusals } from './market';
 import { permitPhrases, permitRefusals } from './permits';
 import { requestRefusals } from './requests';
 import { stockPhrases, stockRefusals } from './stock';
@@ -11,6 +12,7 @@ export const REFUSALS = {
   ...siteRefusals,
   ...stockRefusals,
   ...permitRefusals,
+  ...marketRefusals,
 };
 
 /** Every sentence that the server words. Keys besides codes are `group.kind`. */
@@ -20,6 +22,7 @@ export const PHRASES = {
   ...sitePhrases,
   ...stockPhrases,
   ...permitPhrases,
+  ...marketPhrases,
 };
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -72,6 +72,24 @@ const INVARIANTS: Record<string, SQL> = {
       from permits group by 1
     ) as used using (series)
     where s.last is distinct from issued or s.last is distinct from highest`,
+
+  "An order's tonnes differ from its permits": sql`
+    select o.id from orders o left join (
+      select order_id, sum(qty_kg) as kg from permits
+      where order_id is not null and state <> 'cancelled' group by 1
+    ) as loads on order_id = o.id
+    where o.dispatched_kg <> coalesce(loads.kg, 0)`,
+
+  "An order's payments, less refunds, differ from what was sold": sql`
+    select o.id from orders o left join (
+      select order_id, sum(paise) as paise from (
+        select order_id, paise from payments where status = 'paid'
+        union all select order_id, -paise from refunds
+      ) as flows group by 1
+    ) as held on order_id = o.id
+    where coalesce(held.paise, 0) <> round(price_paise::numeric * case
+      when paid_at is null then 0 when closed_at is null then qty_kg
+      else dispatched_kg end / 1000)`,
 };
 
 const selectQrs = statement<{ id: string; number: string; qr: string }>(sql`

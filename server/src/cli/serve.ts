@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { adminExists } from '../db/admins';
 import { startJobs } from '../jobs';
+import { paymentSettings } from '../market/payments/settings';
 import { openServer, type Server, type ServerOptions } from '../open';
 import { takeOrders } from '../operator/control';
 import { storeLocation, withServeFlags, type ServeFlags } from './options';
@@ -9,6 +10,7 @@ export const serverOptions = (flags: ServeFlags): ServerOptions => ({
   ...storeLocation(flags),
   demo: false,
   testPayments: flags.testPayments ?? false,
+  paymentService: paymentSettings(process.env),
   clock: () => new Date(),
   logger: { level: process.env.LOG_LEVEL ?? 'info', stream: process.stderr },
 });

@@ -38,7 +38,8 @@ export type PermitView = Awaited<ReturnType<typeof selectPermits>>[number];
 export type NamedPermit = PermitRow &
   Pick<PermitView, 'issuerName' | 'sourceNumber' | 'receiverName'>;
 
-const iso = (at: Date | null): string | null => at?.toISOString() ?? null;
+export const iso = (at: Date | null): string | null =>
+  at?.toISOString() ?? null;
 
 export const presentPermit = (permit: NamedPermit, now: Date): Permit => ({
   id: permit.id,

@@ -2,6 +2,7 @@ import type { KeyObject } from 'node:crypto';
 import { toKg } from '@mining-permits/contract/quantities';
 import { HOUR_MS } from '@mining-permits/contract/time';
 import { newId } from '../../db/columns';
+import { checkLoad } from '../../market/loads';
 import { entryFor, type Entry } from '../../stock/ledger';
 import { qrPayloadFor } from '../qr';
 import type { NamedPermit } from '../view';
@@ -20,6 +21,7 @@ export interface Draft {
   permit: NamedPermit;
   dispatch: Entry;
   endedTrip: LastTrip | null;
+  order: IssueFacts['order'];
 }
 
 /** Runs the checks in their fixed order; the first to fail is the message. */
@@ -47,7 +49,9 @@ export function draftPermit(
   const vehicle = fitVehicle(input, facts);
   checkCap(input, source, now);
   const endedTrip = tripToEnd(input, facts, now);
-  checkReceiver(request, facts);
+  const { order } = facts;
+  if (input.orderId) checkLoad(request, order, vehicle.carrierId, now);
+  else checkReceiver(request, facts);
 
   const loadingPoint = input.loadingPoint ?? source.location;
   // A vehicle's permits keep their order when processes' clocks differ a little.
@@ -66,9 +70,9 @@ export function draftPermit(
     vehicleId: vehicle.id,
     regNo: vehicle.regNo,
     carrierId: vehicle.carrierId,
-    receiverId: input.receiverId ?? null,
-    receiverName: facts.receiver?.name ?? null,
-    orderId: null,
+    receiverId: order?.buyerId ?? input.receiverId ?? null,
+    receiverName: order?.buyerName ?? facts.receiver?.name ?? null,
+    orderId: order?.id ?? null,
     destination: input.destination,
     destLat: input.destPoint.lat,
     destLng: input.destPoint.lng,
@@ -81,7 +85,7 @@ export function draftPermit(
     qrPayload: qrPayloadFor(qrKey, id),
     ...UNTRAVELLED,
   };
-  return { permit, dispatch, endedTrip };
+  return { permit, dispatch, endedTrip, order };
 }
 
 const UNTRAVELLED = {

@@ -15,6 +15,7 @@ import { users } from '../../db/tables/accounts';
 import { leaseYears, permits } from '../../db/tables/permits';
 import { sites, siteTerms } from '../../db/tables/sites';
 import { vehicles } from '../../db/tables/vehicles';
+import { lockOrdersOf, type LoadedOrder } from '../../market/loads';
 import type { Actor } from '../../services';
 import { lockBalances } from '../../stock/ledger';
 import type { PermitRow, Trip } from '../state';
@@ -59,6 +60,7 @@ export interface IssueFacts {
     blocked: boolean;
   } | null;
   lastTrip: LastTrip | null;
+  order: LoadedOrder | undefined;
   receiver: {
     name: string | null;
     role: Role | null;
@@ -72,7 +74,7 @@ const selectPlates = statement<{ id: string; regNo: string }>(sql`
   select id, reg_no as "regNo" from ${vehicles}
   where id = any(${placeholder('ids')})`);
 
-const selectFacts = statement<Omit<IssueFacts, 'heldKg'>>(sql`
+const selectFacts = statement<Omit<IssueFacts, 'heldKg' | 'order'>>(sql`
   select
     (select row_to_json(source) from (
       select s.kind, s.owner_id as "ownerId", s.number, s.district, t.location,
@@ -134,8 +136,12 @@ export async function lockFacts(
   requests: IssueRequest[],
   plates: string[]
 ): Promise<IssueFacts[]> {
-  const [, held, rows] = await Promise.all([
+  const [, orders, held, rows] = await Promise.all([
     lockPlates(tx, plates),
+    lockOrdersOf(
+      tx,
+      requests.map(({ input }) => input)
+    ),
     lockBalances(
       tx,
       requests.map(({ actor, input }) => ({
@@ -152,6 +158,7 @@ export async function lockFacts(
   return rows.map((row, index) => ({
     ...row,
     heldKg: held[index]!,
+    order: orders[index],
     lastTrip: row.lastTrip && revived(row.lastTrip),
   }));
 }

@@ -10,6 +10,7 @@ import {
 import { bulkInsert } from '../../db/prepared';
 import type { Db } from '../../db/store';
 import { permits } from '../../db/tables/permits';
+import { recountLoads } from '../../market/loads';
 import { outcomeOf, Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { saveEntries } from '../../stock/ledger';
@@ -76,6 +77,11 @@ async function saveAll(
     },
   }));
   await Promise.all([inserting, rememberAnswers(tx, answers)]);
+  for (const { order, permit } of accepted) {
+    if (!order) continue;
+    const params = { kg: permit.qtyKg, number: permit.number };
+    await recountLoads(tx, order, { key: 'order.dispatched', at, params });
+  }
   return answers.map(({ answer }) => answer);
 }
 
