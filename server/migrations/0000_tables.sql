@@ -79,6 +79,75 @@ CREATE TABLE "files" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"mineral" text NOT NULL,
+	"price_paise" bigint NOT NULL,
+	"available_kg" bigint NOT NULL,
+	"district" text NOT NULL,
+	"active" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "offer_not_oversold" CHECK ("offers"."available_kg" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "order_steps" (
+	"order_id" uuid NOT NULL,
+	"seq" bigserial NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"key" text NOT NULL,
+	"params" jsonb NOT NULL,
+	CONSTRAINT "order_steps_order_id_seq_pk" PRIMARY KEY("order_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigserial NOT NULL,
+	"offer_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"transporter_id" uuid,
+	"mineral" text NOT NULL,
+	"qty_kg" bigint NOT NULL,
+	"price_paise" bigint NOT NULL,
+	"pickup_lat" double precision NOT NULL,
+	"pickup_lng" double precision NOT NULL,
+	"delivery_point" jsonb NOT NULL,
+	"delivery_address" text,
+	"state" text NOT NULL,
+	"payment_ref" text,
+	"dispatched_kg" bigint DEFAULT 0 NOT NULL,
+	"confirmed_kg" bigint DEFAULT 0 NOT NULL,
+	"arrived_kg" bigint DEFAULT 0 NOT NULL,
+	"permit_id" uuid,
+	"dispatched_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"accepted_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_seq_unique" UNIQUE("seq"),
+	CONSTRAINT "order_not_exceeded" CHECK ("orders"."dispatched_kg" <= "orders"."qty_kg")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"reference" text NOT NULL,
+	"status" text NOT NULL,
+	"service" text NOT NULL,
+	"order_id" uuid NOT NULL,
+	"paise" bigint NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payments_reference_status_pk" PRIMARY KEY("reference","status")
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"paise" bigint NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "lease_years" (
 	"site_id" uuid NOT NULL,
 	"year" integer NOT NULL,
@@ -316,6 +385,17 @@ CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("s
 CREATE INDEX "audit_by_actor" ON "audit_entries" USING btree ("actor_id","seq") WHERE "audit_entries"."by_officer";--> statement-breakpoint
 CREATE INDEX "idempotent_answers_at_index" ON "idempotent_answers" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "files_uploader_id_created_at_index" ON "files" USING btree ("uploader_id","created_at");--> statement-breakpoint
+CREATE INDEX "offers_seller_id_id_index" ON "offers" USING btree ("seller_id","id");--> statement-breakpoint
+CREATE INDEX "offers_on_sale_index" ON "offers" USING btree ("id") WHERE "offers"."active" and "offers"."available_kg" > 0;--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_seq_index" ON "orders" USING btree ("buyer_id","seq");--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_state_seq_index" ON "orders" USING btree ("buyer_id","state","seq");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_seq_index" ON "orders" USING btree ("seller_id","seq");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_state_seq_index" ON "orders" USING btree ("seller_id","state","seq");--> statement-breakpoint
+CREATE INDEX "orders_transporter_id_seq_index" ON "orders" USING btree ("transporter_id","seq");--> statement-breakpoint
+CREATE INDEX "orders_transporter_id_state_seq_index" ON "orders" USING btree ("transporter_id","state","seq");--> statement-breakpoint
+CREATE INDEX "orders_state_seq_index" ON "orders" USING btree ("state","seq");--> statement-breakpoint
+CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "refunds_due_at_index" ON "refunds" USING btree ("due_at") WHERE "refunds"."sent_at" is null;--> statement-breakpoint
 CREATE INDEX "permit_checks_permit_id_seq_index" ON "permit_checks" USING btree ("permit_id","seq");--> statement-breakpoint
 CREATE INDEX "permit_checks_user_id_at_index" ON "permit_checks" USING btree ("user_id","at") WHERE "permit_checks"."via" <> 'qr';--> statement-breakpoint
 CREATE INDEX "permits_reg_no_issued_at_id_index" ON "permits" USING btree ("reg_no","issued_at","id");--> statement-breakpoint
