@@ -10,8 +10,8 @@ export const SOURCE_KIND: Record<PermitType, SiteKind> = {
   ISTP: 'stockyard',
 };
 
-const LOADING_HOURS = 2;
-const PLANNED_KM_PER_HOUR = 20;
+export const LOADING_HOURS = 2;
+export const PLANNED_KM_PER_HOUR = 20;
 
 export const proposedValidityHours = (from: LatLng, to: LatLng): number =>
   Math.min(

@@ -1,6 +1,7 @@
 import { accountsArea } from './accounts/routes';
 import { filesArea } from './files/routes';
 import { sitesArea } from './sites/routes';
+import { surveillanceArea } from './surveillance/routes';
 import { vehiclesArea } from './vehicles/routes';
 import type { Area } from './http/api';
 import { marketArea } from './market/routes';
@@ -15,4 +16,5 @@ export const AREAS: Area[] = [
   stockArea,
   permitsArea,
   marketArea,
+  surveillanceArea,
 ];

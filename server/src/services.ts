@@ -25,7 +25,7 @@ export interface Services {
 /** The signed-in user, as the database has them at this request. */
 export type Actor = Pick<
   typeof users.$inferSelect,
-  'id' | 'name' | 'role' | 'district' | 'status'
+  'id' | 'name' | 'role' | 'district' | 'status' | 'alertNotice'
 > & { sessionId: string };
 
 /** What a rule or query works with. In a write, `db` is its transaction. */

@@ -4,6 +4,7 @@ import { marketPhrases, marketRefusals } from './market';
 import { permitPhrases, permitRefusals } from './permits';
 import { requestRefusals } from './requests';
 import { stockPhrases, stockRefusals } from './stock';
+import { surveillancePhrases, surveillanceRefusals } from './surveillance';
 
 /** Every reason for which the server turns a request down, by its code. */
 export const REFUSALS = {
@@ -13,6 +14,7 @@ export const REFUSALS = {
   ...stockRefusals,
   ...permitRefusals,
   ...marketRefusals,
+  ...surveillanceRefusals,
 };
 
 /** Every sentence that the server words. Keys besides codes are `group.kind`. */
@@ -23,6 +25,7 @@ export const PHRASES = {
   ...stockPhrases,
   ...permitPhrases,
   ...marketPhrases,
+  ...surveillancePhrases,
 };
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -1,4 +1,5 @@
 import Type, { type Static } from 'typebox';
+import { MAX_BATCH_EVENTS } from '../limits';
 import { LOADS } from '../enums';
 import { Alert } from './alerts';
 import {
@@ -9,6 +10,7 @@ import {
   Nullable,
   OneOf,
   Point,
+  RefusalBody,
   Text,
 } from './common';
 
@@ -47,7 +49,9 @@ export type NewEvent = Static<typeof NewEvent>;
 
 /** `POST /checkpoint-events/batch`. Each event is checked alone. */
 export const NewEvents = Type.Object({
-  events: Type.Array(Type.Unknown({ description: 'As a single event.' })),
+  events: Type.Array(Type.Unknown({ description: 'As a single event.' }), {
+    maxItems: MAX_BATCH_EVENTS,
+  }),
 });
 export type NewEvents = Static<typeof NewEvents>;
 
@@ -77,6 +81,15 @@ export const CheckpointEvent = Type.Object({
   alerts: Type.Array(Alert),
 });
 export type CheckpointEvent = Static<typeof CheckpointEvent>;
+
+/** For each event of a batch, in order: the event, or its refusal. */
+export const BatchOutcome = Type.Object({
+  items: Type.Array(
+    Type.Partial(
+      Type.Object({ ...CheckpointEvent.properties, ...RefusalBody.properties })
+    )
+  ),
+});
 
 /**
  * `GET /checkpoint-events`: a page of CheckpointEvent, newest first. With

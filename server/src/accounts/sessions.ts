@@ -16,13 +16,11 @@ export async function openSession(
   user: UserRow
 ): Promise<Session> {
   const sid = newId();
-  await db
-    .insert(sessions)
-    .values({
-      id: sid,
-      userId: user.id,
-      expiresAt: new Date(now.getTime() + SESSION_MS),
-    });
+  await db.insert(sessions).values({
+    id: sid,
+    userId: user.id,
+    expiresAt: new Date(now.getTime() + SESSION_MS),
+  });
   return {
     token: jwt.sign({ sub: user.id, role: user.role, sid }),
     user: presentUser(user),

@@ -9,12 +9,14 @@ import {
   resetAdminCommand,
   restoreCommand,
 } from './operate';
+import { gateCommand } from './gate';
 import { serveCommand } from './serve';
 
 const program = new Command('mining-permits')
   .description(packageJson.description)
   .version(packageJson.version)
   .addCommand(serveCommand)
+  .addCommand(gateCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
   .addCommand(checkCommand)

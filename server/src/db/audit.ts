@@ -16,7 +16,7 @@ export interface Act {
 
 const insert = bulkInsert(auditEntries);
 
-export const recordActs = (tx: Db, acts: Act[]): Promise<void> =>
+export const recordActs = (tx: Db, acts: Act[]): Promise<unknown> =>
   insert(
     tx,
     acts.map(({ actor, action, at, subjectId, note }) => ({

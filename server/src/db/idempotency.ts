@@ -90,7 +90,7 @@ export async function recallAnswers<Answer>(
 export const rememberAnswers = (
   tx: Db,
   answers: { ticket?: Ticket; answer: unknown; at: Date }[]
-): Promise<void> =>
+): Promise<unknown> =>
   insertAnswers(
     tx,
     answers.flatMap(({ ticket, answer, at }) =>

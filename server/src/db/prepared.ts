@@ -52,12 +52,12 @@ export const anyOf = (column: SQLWrapper, name: string): SQL =>
 /**
  * Inserts any number of rows through one prepared statement. Column defaults
  * do not apply, serials aside, so a row carries its own id. `suffix` may hold
- * an ON CONFLICT clause.
+ * ON CONFLICT and RETURNING clauses.
  */
-export function bulkInsert<Table extends PgTable>(
+export function bulkInsert<Table extends PgTable, Returned = never>(
   table: Table,
   suffix: SQL = sql``
-): (db: Db, rows: Table['$inferInsert'][]) => Promise<void> {
+): (db: Db, rows: Table['$inferInsert'][]) => Promise<Returned[]> {
   const columns = Object.entries(getTableColumns(table)).filter(
     ([, column]) => !column.getSQLType().endsWith('serial')
   );
@@ -65,11 +65,10 @@ export function bulkInsert<Table extends PgTable>(
   const fields = columns.map(
     ([key, column]) => `"${key}" ${column.getSQLType()}`
   );
-  const insert = statement(sql`
+  const insert = statement<Returned>(sql`
     insert into ${table} (${sql.raw(names.join())})
     select * from json_to_recordset(${sql.placeholder('rows')}::text::json)
       as fresh(${sql.raw(fields.join())}) ${suffix}`);
-  return async (db, rows) => {
-    if (rows.length > 0) await insert(db, { rows: JSON.stringify(rows) });
-  };
+  return async (db, rows) =>
+    rows.length > 0 ? insert(db, { rows: JSON.stringify(rows) }) : [];
 }

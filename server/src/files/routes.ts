@@ -31,14 +31,12 @@ export const filesArea: Area = {
         const upload = await request.write(
           'audit.file_uploaded',
           async ({ db, actor, now }) => {
-            await db
-              .insert(files)
-              .values({
-                id,
-                contentType,
-                uploaderId: actor.id,
-                createdAt: now,
-              });
+            await db.insert(files).values({
+              id,
+              contentType,
+              uploaderId: actor.id,
+              createdAt: now,
+            });
             return { fileUrl: fileUrlOf(id), contentType };
           },
           { subjectId: id, digest: digestOf(bytes) }

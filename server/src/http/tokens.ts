@@ -31,6 +31,7 @@ const selectActors = prepared(db =>
       role: users.role,
       district: users.district,
       status: users.status,
+      alertNotice: users.alertNotice,
       sessionId: sessions.id,
       expiresAt: sessions.expiresAt,
     })

@@ -16,7 +16,7 @@ export const countTowardsCaps = (
   tx: Db,
   rows: PermitRow[],
   sign: 1 | -1
-): Promise<void> =>
+): Promise<unknown> =>
   add(
     tx,
     rows

@@ -2,11 +2,12 @@ import { MAX_COUNT } from '@mining-permits/contract/limits';
 import { DIRECTORATE, hasRole } from '@mining-permits/contract/roles';
 import type { Page, Paging } from '@mining-permits/contract/schemas/common';
 import type { SiteRequest } from '@mining-permits/contract/schemas/sites';
-import { and, eq, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { newId } from '../db/columns';
 import { mapPage, pageOf } from '../db/paging';
 import type { Db } from '../db/store';
 import { users } from '../db/tables/accounts';
+import { installation } from '../db/tables/core';
 import { sites, siteTerms } from '../db/tables/sites';
 import { found, Refusal } from '../refusal';
 import type { Context } from '../services';
@@ -40,6 +41,9 @@ async function enact(
     .set({ approvedAt: now, rejection: null })
     .where(eq(siteTerms.id, id));
   await db.update(sites).set({ termsId: id }).where(eq(sites.id, siteId));
+  await db
+    .update(installation)
+    .set({ termsVersion: sql`${installation.termsVersion} + 1` });
 }
 
 async function decide(

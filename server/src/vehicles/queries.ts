@@ -147,3 +147,13 @@ export async function findVehicles(
   }));
   return { items, nextCursor: null };
 }
+
+export async function vehicleWithPlate(
+  context: Context,
+  plate: string
+): Promise<Vehicle | undefined> {
+  const [vehicle] = await selectVehicles(context).where(
+    and(eq(vehicles.regNo, plate), whereVisible(context))
+  );
+  return vehicle && presentVehicle(vehicle);
+}

@@ -3,6 +3,7 @@ import {
   bigserial,
   boolean,
   index,
+  integer,
   pgTable,
   text,
   uuid,
@@ -16,6 +17,8 @@ export const installation = pgTable('installation', {
   tokenSecret: text().notNull(),
   setupCode: text().notNull(),
   demo: boolean().notNull(),
+  /** Goes up when any site's terms are approved, for caches to notice. */
+  termsVersion: integer().notNull().default(0),
 });
 
 export const idempotentAnswers = pgTable(

@@ -21,6 +21,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { Evidence } from '../../surveillance/rules/facts';
 import type { Hint } from '../../surveillance/rules/hints';
+import type { StoredReason } from '../../surveillance/watch/ranking';
 import { id, instant, point } from '../columns';
 
 export const checkpoints = pgTable(
@@ -34,7 +35,8 @@ export const checkpoints = pgTable(
     createdAt: instant().notNull(),
     retiredAt: instant(),
     lastHeardAt: instant(),
-    wrongClock: boolean().notNull().default(false),
+    /** When it last sent a time that was too far ahead. */
+    wrongClockAt: instant(),
   },
   table => [index().on(table.district, table.id)]
 );
@@ -181,7 +183,8 @@ export const watchEntries = pgTable(
     subject: text({ enum: WATCH_SUBJECTS }).notNull(),
     key: text().notNull(),
     score: integer().notNull(),
-    reasons: jsonb().notNull(),
+    name: text().notNull(),
+    reasons: jsonb().$type<StoredReason[]>().notNull(),
   },
   table => [primaryKey({ columns: [table.area, table.rank] })]
 );

@@ -1,8 +1,12 @@
 import { VEHICLE_CLASSES } from '@mining-permits/contract/enums';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from '../columns';
 import { users } from './accounts';
+
+/** What look-alike swaps and zero padding leave unchanged in a plate. */
+export const plateSkeleton = (plate: SQLWrapper): SQL =>
+  sql`translate(${plate}, 'IBSZO0', '1852')`;
 
 export const vehicles = pgTable(
   'vehicles',
@@ -24,6 +28,8 @@ export const vehicles = pgTable(
   },
   table => [
     index().on(table.transporterId, table.id),
+    index('vehicles_look_alike').on(plateSkeleton(table.regNo)),
+    index('vehicles_plate_end').on(sql`right(${table.regNo}, 4)`),
     index('vehicles_unchecked')
       .on(table.id)
       .where(sql`${table.checkedAt} is null`),

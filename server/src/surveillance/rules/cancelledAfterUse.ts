@@ -5,7 +5,7 @@ import type { Rule } from './facts';
 export const cancelledAfterUse: Rule = ({ at, live }) => {
   if (!live || live.cancelledAt === null || live.voided) return null;
   return {
-    says: 'evidence_cancelled_after_use',
+    says: 'evidence.cancelled_after_use',
     measured: Math.ceil((live.cancelledAt - at) / MINUTE_MS),
     limit: 0,
     values: { at, cancelled: live.cancelledAt },

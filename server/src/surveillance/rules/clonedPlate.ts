@@ -22,7 +22,7 @@ export const clonedPlate: Rule = ({ at, point, sightings }) => {
     const speed = km / (apartMs / HOUR_MS);
     if (speed <= (fastest?.measured ?? TOP_SPEED_KMH)) continue;
     fastest = {
-      says: 'evidence_cloned',
+      says: 'evidence.cloned',
       measured: Math.ceil(speed),
       limit: TOP_SPEED_KMH,
       values: {

@@ -9,7 +9,7 @@ export const expiredPermit: Rule = ({ at, matched, live }) => {
   const overdueMs = at - matched.validUntil;
   if (overdueMs > RECENT_MS) return null;
   return {
-    says: 'evidence_expired',
+    says: 'evidence.expired',
     measured: Math.ceil(overdueMs / MINUTE_MS),
     limit: 0,
     values: { at, until: matched.validUntil },

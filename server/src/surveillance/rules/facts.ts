@@ -1,5 +1,5 @@
 import type { AlertKind, Load } from '@mining-permits/contract/enums';
-import type { EVIDENCE } from '@mining-permits/contract/phrases/alerts';
+import type { evidencePhrases } from '@mining-permits/contract/phrases/evidence';
 import type { LatLng } from '@mining-permits/contract/places';
 
 // Every time in the rules is in milliseconds since 1970.
@@ -60,7 +60,7 @@ export interface Facts {
 }
 
 export interface Evidence {
-  says: keyof typeof EVIDENCE;
+  says: keyof typeof evidencePhrases;
   measured: number;
   limit: number;
   /** Whatever else the sentence names. */

@@ -7,11 +7,11 @@ export const noPermit: Rule = facts =>
     : { measured: 0, limit: 1, ...lastPermit(facts) };
 
 function lastPermit({ at, matched }: Facts): Pick<Evidence, 'says' | 'values'> {
-  if (!matched) return { says: 'evidence_no_permit', values: { at } };
+  if (!matched) return { says: 'evidence.no_permit', values: { at } };
   const { cancelledAt, endedAt, validUntil } = matched;
   if (cancelledAt !== null && cancelledAt <= at) {
-    return { says: 'evidence_cancelled', values: { at, since: cancelledAt } };
+    return { says: 'evidence.cancelled', values: { at, since: cancelledAt } };
   }
   const since = endedAt !== null && endedAt <= at ? endedAt : validUntil;
-  return { says: 'evidence_ended', values: { at, since } };
+  return { says: 'evidence.ended', values: { at, since } };
 }

@@ -17,16 +17,16 @@ export const outsideLease: Rule = facts => {
 
   if (yardMetres < Infinity) {
     return {
-      says: 'evidence_outside_yard',
+      says: 'evidence.outside_yard',
       measured: Math.ceil(yardMetres),
       limit: STOCKYARD_RADIUS_M,
     };
   }
   return leaseMetres < Infinity
     ? {
-        says: 'evidence_outside_lease',
+        says: 'evidence.outside_lease',
         measured: Math.ceil(leaseMetres),
         limit: LEASE_MARGIN_M,
       }
-    : { says: 'evidence_no_lease', measured: 0, limit: LEASE_MARGIN_M };
+    : { says: 'evidence.no_lease', measured: 0, limit: LEASE_MARGIN_M };
 };

@@ -10,7 +10,7 @@ export const overload: Rule = ({ live, weighing: { netKg, doubtKg } }) => {
   );
   if (netKg <= limitKg) return null;
   return {
-    says: doubtKg ? 'evidence_overload_gross' : 'evidence_overload',
+    says: doubtKg ? 'evidence.overload_gross' : 'evidence.overload',
     measured: toTonnes(netKg),
     limit: toTonnes(limitKg),
     values: { permitted: toTonnes(live.qtyKg) },

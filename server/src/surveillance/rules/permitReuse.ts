@@ -35,7 +35,7 @@ export const permitReuse: Rule = ({ at, live, scans, weighing }) => {
   const limit = wasWeighed ? LOADED_PASSAGES : UNCLEARED_PASSAGES;
   if (chain.length <= limit) return null;
   return {
-    says: wasWeighed ? 'evidence_reuse' : 'evidence_reuse_unweighed',
+    says: wasWeighed ? 'evidence.reuse' : 'evidence.reuse_unweighed',
     measured: chain.length,
     limit,
     values: { first: chain[0]!, last: chain.at(-1)! },

@@ -8,7 +8,7 @@ export const routeDeviation: Rule = ({ live, point }) => {
   const km = metresToArc(point, live.loadingPoint, live.destPoint) / 1000;
   if (km <= CORRIDOR_KM) return null;
   return {
-    says: 'evidence_route',
+    says: 'evidence.route',
     // Up, so that the figure shown is never the limit itself.
     measured: Math.ceil(km * 10) / 10,
     limit: CORRIDOR_KM,

@@ -1,0 +1,59 @@
+import { hasRole, OFFICERS } from '@mining-permits/contract/roles';
+import {
+  WatchList,
+  WatchQuery,
+} from '@mining-permits/contract/schemas/watchList';
+import { cappedCount } from '../db/paging';
+import { eventPhotos } from '../db/tables/surveillance';
+import type { Area } from '../http/api';
+import { alertRoutes } from './alerts/alertRoutes';
+import { countOpenAlerts } from './alerts/lists';
+import { serveLiveAlerts } from './alerts/live';
+import { gateEventRoutes, officerEventRoutes } from './events/eventRoutes';
+import { eventIntake } from './events/intake';
+import { leaseMaps } from './events/leaseMap';
+import { whereNeedsPlate } from './events/queries';
+import { gateRoutes } from './gates/gateRoutes';
+import { gateGuard } from './gates/guard';
+import { refreshWatchList, watchList } from './watch/list';
+
+export const surveillanceArea: Area = {
+  async routes(api, services) {
+    const leases = leaseMaps();
+    gateRoutes(api);
+    gateEventRoutes(api, gateGuard(services), eventIntake(services, leases));
+    officerEventRoutes(api, leases);
+    alertRoutes(api);
+    api.get(
+      '/watch-list',
+      {
+        config: { access: OFFICERS },
+        schema: {
+          summary: 'Rank vehicles and issuers over 30 days',
+          querystring: WatchQuery,
+          response: { 200: WatchList },
+        },
+      },
+      request => watchList(services.store, request.context(), request.query)
+    );
+    await serveLiveAlerts(api, services);
+  },
+
+  async counts(context) {
+    if (!hasRole(context.actor, OFFICERS)) return {};
+    const needsPlate = await cappedCount(
+      context.db,
+      eventPhotos,
+      whereNeedsPlate(context.actor)
+    );
+    return { ...(await countOpenAlerts(context)), needsPlate };
+  },
+
+  jobs: [
+    {
+      name: 'rank the watch list',
+      cron: '*/15 * * * *',
+      run: ({ store, clock }) => refreshWatchList(store, clock()),
+    },
+  ],
+};
