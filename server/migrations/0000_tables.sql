@@ -62,7 +62,8 @@ CREATE TABLE "installation" (
 	"qr_key" text NOT NULL,
 	"token_secret" text NOT NULL,
 	"setup_code" text NOT NULL,
-	"demo" boolean NOT NULL
+	"demo" boolean NOT NULL,
+	"terms_version" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "file_holders" (
@@ -315,7 +316,7 @@ CREATE TABLE "checkpoints" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"retired_at" timestamp (3) with time zone,
 	"last_heard_at" timestamp (3) with time zone,
-	"wrong_clock" boolean DEFAULT false NOT NULL,
+	"wrong_clock_at" timestamp (3) with time zone,
 	CONSTRAINT "checkpoints_keyHash_unique" UNIQUE("key_hash")
 );
 --> statement-breakpoint
@@ -343,6 +344,7 @@ CREATE TABLE "watch_entries" (
 	"subject" text NOT NULL,
 	"key" text NOT NULL,
 	"score" integer NOT NULL,
+	"name" text NOT NULL,
 	"reasons" jsonb NOT NULL,
 	CONSTRAINT "watch_entries_area_rank_pk" PRIMARY KEY("area","rank")
 );
@@ -421,6 +423,8 @@ CREATE INDEX "checkpoint_events_reg_no_captured_at_index" ON "checkpoint_events"
 CREATE INDEX "checkpoints_district_id_index" ON "checkpoints" USING btree ("district","id");--> statement-breakpoint
 CREATE INDEX "event_photos_state_received_at_event_id_index" ON "event_photos" USING btree ("state","received_at","event_id") WHERE "event_photos"."state" <> 'done';--> statement-breakpoint
 CREATE INDEX "vehicles_transporter_id_id_index" ON "vehicles" USING btree ("transporter_id","id");--> statement-breakpoint
+CREATE INDEX "vehicles_look_alike" ON "vehicles" USING btree (translate("reg_no", 'IBSZO0', '1852'));--> statement-breakpoint
+CREATE INDEX "vehicles_plate_end" ON "vehicles" USING btree (right("reg_no", 4));--> statement-breakpoint
 CREATE INDEX "vehicles_unchecked" ON "vehicles" USING btree ("id") WHERE "vehicles"."checked_at" is null;--> statement-breakpoint
 CREATE INDEX "vehicles_blocked" ON "vehicles" USING btree ("id") WHERE "vehicles"."block_reason" is not null;--> statement-breakpoint
 CREATE INDEX "vehicles_plate_part" ON "vehicles" USING gin ("reg_no" gin_trgm_ops);
