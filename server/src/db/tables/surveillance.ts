@@ -87,6 +87,9 @@ export const eventPhotos = pgTable(
     readPlate: text(),
     /** Null until the photo is read. */
     readConfidence: doublePrecision(),
+    /** Until then the photo is one process's to read. */
+    claimedUntil: instant(),
+    claims: integer().notNull().default(0),
   },
   table => [
     index()
