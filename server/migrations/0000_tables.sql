@@ -335,7 +335,9 @@ CREATE TABLE "event_photos" (
 	"state" text NOT NULL,
 	"received_at" timestamp (3) with time zone NOT NULL,
 	"read_plate" text,
-	"read_confidence" double precision
+	"read_confidence" double precision,
+	"claimed_until" timestamp (3) with time zone,
+	"claims" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "watch_entries" (
