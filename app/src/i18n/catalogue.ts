@@ -1,13 +1,21 @@
+import { alertDetail } from './alertDetail';
+import { alerts } from './alerts';
 import { common } from './common';
 import { device } from './device';
 import { form } from './form';
 import { frame } from './frame';
 import { gate } from './gate';
+import { gates } from './gates';
+import { watchList } from './watchList';
 
 export const catalogue = {
+  alertDetail,
+  alerts,
   common,
   device,
   form,
   frame,
   gate,
+  gates,
+  watchList,
 };

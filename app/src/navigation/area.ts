@@ -32,6 +32,8 @@ export interface Shortcut extends ForRoles {
   to: Target;
   /** Names a count of `GET /home` to show beside it. */
   count?: string;
+  /** Offered only by a demo server. */
+  demoOnly?: true;
 }
 
 export interface CountTile extends Shortcut {

@@ -9,6 +9,8 @@ export interface Option<Value extends string = string> {
   label: string;
   /** A second line in a list, which a search also looks in. */
   detail?: string;
+  /** At the end of its row in a list. */
+  count?: string;
 }
 
 interface SegmentsProps<Value extends string> {

@@ -45,6 +45,7 @@ export function OptionSheet<Value extends string>({
       key={option.value}
       title={option.label}
       subtitle={option.detail}
+      value={option.count}
       after={chosen && <Icon name="checkmark" color="accent" />}
       onPress={() => {
         choose();

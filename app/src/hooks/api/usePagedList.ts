@@ -34,15 +34,19 @@ export function usePagedList<Item>({
   });
   const { data, error, isFetching, hasNextPage, dataUpdatedAt } = query;
   const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
+  const loadMore = async (): Promise<void> => {
+    if (!hasNextPage || query.isFetchingNextPage) return;
+    // A list reports its end only once, so this waits out a refresh.
+    if (isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  };
   return {
     items,
     error,
     isFetching,
     dataUpdatedAt,
     hasMore: hasNextPage,
-    loadMore: () => {
-      if (hasNextPage && !isFetching) void query.fetchNextPage();
-    },
+    loadMore: () => void loadMore(),
     refetch: query.refetch,
   };
 }

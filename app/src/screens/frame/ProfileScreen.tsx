@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../components';
 import { AccountDetails } from '../../components/organisms/AccountDetails';
+import { TestAlertButton } from '../../components/surveillance/TestAlertButton';
 import { useProfileChange, useUser } from '../../hooks/api/useSession';
 import { offeredTo } from '../../navigation/registry';
 import { NameSheet, PasswordSheet } from './ProfileSheets';
@@ -36,6 +37,7 @@ function AlertNotices(): ReactElement {
         onChange={alerts => change.mutate({ notifications: { alerts } })}
       />
       <Text variant="footnote">{t('frame.notices.help')}</Text>
+      <TestAlertButton />
     </Column>
   );
 }

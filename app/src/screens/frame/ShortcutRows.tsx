@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group, GroupRow } from '../../components';
-import { useHomeCounts } from '../../hooks/api/useSession';
+import { useHealth, useHomeCounts } from '../../hooks/api/useSession';
 import { useLabels } from '../../hooks/useLabels';
 import type { Shortcut } from '../../navigation/area';
 import { useOpen } from './useOpen';
@@ -15,10 +15,12 @@ export function ShortcutRows({
   const labels = useLabels();
   const open = useOpen();
   const counts = useHomeCounts().data;
-  if (shortcuts.length === 0) return null;
+  const demo = useHealth().data?.demo;
+  const offered = shortcuts.filter(({ demoOnly }) => demo || !demoOnly);
+  if (offered.length === 0) return null;
   return (
     <Group>
-      {shortcuts.map(({ label, icon, to, count = '' }) => {
+      {offered.map(({ label, icon, to, count = '' }) => {
         const waiting = counts?.[count];
         return (
           <GroupRow

@@ -15,10 +15,10 @@ import type { Bounds, CanvasProps } from './types';
 const framing = ([west, south, east, north]: Bounds): CameraStop => ({
   bounds: { sw: [west, south], ne: [east, north] },
   padding: {
-    paddingTop: FIT_PADDING,
-    paddingRight: FIT_PADDING,
-    paddingBottom: FIT_PADDING,
-    paddingLeft: FIT_PADDING,
+    paddingTop: FIT_PADDING.top,
+    paddingRight: FIT_PADDING.right,
+    paddingBottom: FIT_PADDING.bottom,
+    paddingLeft: FIT_PADDING.left,
   },
 });
 

@@ -67,11 +67,12 @@ export function MapCard({
   ];
   const bounds = boundsOf(home && !content.length ? pointsOf([home]) : content);
 
-  const follow = useEffectEvent(() => {
+  const follow = (): void => {
     if (!steered.current) camera.current?.fit(bounds);
-  });
+  };
+  const onContentMoved = useEffectEvent(follow);
   const boundsKey = bounds.join();
-  useEffect(() => follow(), [boundsKey, state]);
+  useEffect(() => onContentMoved(), [boundsKey, state]);
 
   const { lat, lng } = focus ?? {};
   useEffect(() => {
@@ -117,6 +118,7 @@ export function MapCard({
           onPress?.(point);
         }}
         onGesture={steer}
+        onResize={follow}
         onReady={onReady}
         onFail={onFail}
       />

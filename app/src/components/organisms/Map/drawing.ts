@@ -2,10 +2,16 @@ import { DISTRICTS } from '@mining-permits/contract/districts';
 import { type LatLng, toPosition } from '@mining-permits/contract/places';
 import { bbox } from '@turf/bbox';
 import { feature, featureCollection, lineString, point } from '@turf/helpers';
-import { colors, space, type Tone, tones } from '../../../theme';
+import { colors, sizes, space, type Tone, tones } from '../../../theme';
 import type { Bounds, MapLine, MapPolygon } from './types';
 
-export const FIT_PADDING = space.xxl + space.sm;
+/** Room for a caption above, and for the controls on the right. */
+export const FIT_PADDING = {
+  top: sizes.control,
+  right: sizes.control + space.xl,
+  bottom: space.xxl,
+  left: sizes.control,
+};
 export const MOVE_MS = 400;
 export const LINE_WIDTH = 2;
 export const FILL_OPACITY = 0.2;

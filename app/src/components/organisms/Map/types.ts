@@ -45,6 +45,8 @@ export interface CanvasProps {
   onMarkerPress?: (id: string) => void;
   onPress: (point: LatLng) => void;
   onGesture: () => void;
+  /** A browser's map changes size with its window. */
+  onResize: () => void;
   onReady: () => void;
   onFail: () => void;
 }

@@ -55,6 +55,7 @@ export function LibreCanvas({ ref, ...props }: CanvasProps): ReactElement {
     }
     created.touchZoomRotate.disableRotation();
     created.on('style.load', () => setMap(created));
+    created.on('resize', () => latest().onResize());
     created.on('error', () => latest().onFail());
     created.on('movestart', ({ originalEvent }) => {
       if (originalEvent) latest().onGesture();

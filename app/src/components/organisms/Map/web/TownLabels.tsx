@@ -9,6 +9,7 @@ import {
 } from '../../../../services/towns/towns';
 import { sizes, space } from '../../../../theme';
 import { Text } from '../../../atoms/Text';
+import { FIT_PADDING } from '../drawing';
 import type { MapMarker } from '../types';
 import { Anchored } from './Anchored';
 
@@ -17,11 +18,16 @@ const CLEAR_HEIGHT = 36;
 
 /** The most important towns in view whose names do not collide. */
 function legibleTowns(map: LibreMap): Town[] {
-  const view = map.getBounds();
+  const { clientWidth, clientHeight } = map.getCanvas();
   const taken: { x: number; y: number }[] = [];
   return allTowns().filter(town => {
-    if (!view.contains(town)) return false;
     const at = map.project(town);
+    const clearOfEdges =
+      at.x > CLEAR_WIDTH / 3 &&
+      at.x < clientWidth - FIT_PADDING.right &&
+      at.y > 0 &&
+      at.y < clientHeight - CLEAR_HEIGHT;
+    if (!clearOfEdges) return false;
     const crowded = taken.some(
       ({ x, y }) =>
         Math.abs(x - at.x) < CLEAR_WIDTH && Math.abs(y - at.y) < CLEAR_HEIGHT

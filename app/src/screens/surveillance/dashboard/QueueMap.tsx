@@ -1,0 +1,66 @@
+import { DISTRICTS } from '@mining-permits/contract/districts';
+import type { Alert } from '@mining-permits/contract/schemas/alerts';
+import { type ReactElement, useMemo } from 'react';
+import { MapCard } from '../../../components/organisms/Map/MapCard';
+import type { MapMarker } from '../../../components/organisms/Map/types';
+import { SEVERITY_TONES } from '../../../components/surveillance/alertLooks';
+import type { QueueRow } from './useQueue';
+
+/** Each marker is a view of its own, and a cheap phone can move only so many. */
+const MAX_MARKERS = 60;
+
+/** One for each gate, where its most pressing alert was seen. */
+function markersOf(rows: QueueRow[], counted: boolean): MapMarker[] {
+  const gates = new Map<string, { first: Alert; count: number }>();
+  for (const { alert } of rows) {
+    const gate = gates.get(alert.checkpointId);
+    if (gate) gate.count += 1;
+    else gates.set(alert.checkpointId, { first: alert, count: 1 });
+  }
+  return [...gates].map(([id, { first, count }]) => ({
+    id,
+    point: first.location,
+    label: first.checkpointName,
+    tone: SEVERITY_TONES[first.severity],
+    icon: 'warning',
+    count: counted ? count : undefined,
+  }));
+}
+
+interface QueueMapProps {
+  rows: QueueRow[] | undefined;
+  /** The rows are every alert that matches, so a gate's count is true. */
+  complete: boolean;
+  district: string | null | undefined;
+  located: Alert | undefined;
+  size: 'compact' | 'fill';
+  onGatePress: (checkpointId: string) => void;
+}
+
+export function QueueMap({
+  rows,
+  complete,
+  district,
+  located,
+  size,
+  onGatePress,
+}: QueueMapProps): ReactElement {
+  const selectedId = located?.checkpointId;
+  const markers = useMemo(
+    () =>
+      markersOf(rows ?? [], complete).filter(
+        ({ id }, index) => index < MAX_MARKERS || id === selectedId
+      ),
+    [rows, complete, selectedId]
+  );
+  return (
+    <MapCard
+      size={size}
+      markers={markers}
+      home={DISTRICTS.find(({ name }) => name === district)}
+      selectedId={selectedId}
+      focus={located?.location}
+      onMarkerPress={onGatePress}
+    />
+  );
+}

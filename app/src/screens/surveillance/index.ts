@@ -1,0 +1,9 @@
+export { AlertBanner } from './AlertBanner';
+export { AlertsScreen } from './dashboard/AlertsScreen';
+export { DemoEventScreen } from './DemoEventScreen';
+export { AlertDetailScreen } from './detail/AlertDetailScreen';
+export { GateScreen } from './gates/GateScreen';
+export { GatesScreen } from './gates/GatesScreen';
+export { NewGateScreen } from './gates/NewGateScreen';
+export { NeedsPlateScreen } from './NeedsPlateScreen';
+export { WatchListScreen } from './WatchListScreen';
