@@ -1,4 +1,5 @@
 import { accountsArea } from './accounts/routes';
+import { demoArea } from './demo/routes';
 import { filesArea } from './files/routes';
 import { sitesArea } from './sites/routes';
 import { surveillanceArea } from './surveillance/routes';
@@ -10,6 +11,7 @@ import { stockArea } from './stock/routes';
 
 export const AREAS: Area[] = [
   accountsArea,
+  demoArea,
   filesArea,
   sitesArea,
   vehiclesArea,

@@ -1,4 +1,5 @@
 import { accountPhrases, accountRefusals } from './accounts';
+import { demoPhrases } from './demo';
 import { sitePhrases, siteRefusals } from './sites';
 import { marketPhrases, marketRefusals } from './market';
 import { permitPhrases, permitRefusals } from './permits';
@@ -20,6 +21,7 @@ export const REFUSALS = {
 /** Every sentence that the server words. Keys besides codes are `group.kind`. */
 export const PHRASES = {
   ...REFUSALS,
+  ...demoPhrases,
   ...accountPhrases,
   ...sitePhrases,
   ...stockPhrases,

@@ -9,6 +9,7 @@ import {
   resetAdminCommand,
   restoreCommand,
 } from './operate';
+import { demoCommand } from './demo';
 import { gateCommand } from './gate';
 import { serveCommand } from './serve';
 
@@ -16,6 +17,7 @@ const program = new Command('mining-permits')
   .description(packageJson.description)
   .version(packageJson.version)
   .addCommand(serveCommand)
+  .addCommand(demoCommand)
   .addCommand(gateCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)

@@ -58,19 +58,15 @@ export async function addStep(
   kind: (typeof alertSteps.$inferInsert)['kind'],
   note?: string
 ): Promise<void> {
-  await db
-    .insert(alertSteps)
-    .values(
-      [alert]
-        .flat()
-        .map(({ id }) => ({
-          alertId: id,
-          at: now,
-          kind,
-          officerId: actor.id,
-          note,
-        }))
-    );
+  await db.insert(alertSteps).values(
+    [alert].flat().map(({ id }) => ({
+      alertId: id,
+      at: now,
+      kind,
+      officerId: actor.id,
+      note,
+    }))
+  );
 }
 
 /** Moves those that it may, and gives the refusal of each of the others. */

@@ -23,14 +23,12 @@ export async function recordPhoto(
   now: Date
 ): Promise<PhotoRow> {
   const url = fileUrlOf(fileId);
-  await tx
-    .insert(files)
-    .values({
-      id: fileId,
-      contentType,
-      uploaderId: event.checkpointId,
-      createdAt: now,
-    });
+  await tx.insert(files).values({
+    id: fileId,
+    contentType,
+    uploaderId: event.checkpointId,
+    createdAt: now,
+  });
   await holdFiles(tx, [url], { recordId: event.id, district });
   const toRead =
     !event.regNo || alerts.some(({ kind }) => kind === 'no_permit');
