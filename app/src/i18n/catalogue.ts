@@ -7,6 +7,10 @@ import { frame } from './frame';
 import { gate } from './gate';
 import { gates } from './gates';
 import { watchList } from './watchList';
+import { issue } from './issue';
+import { permits } from './permits';
+import { stock } from './stock';
+import { verify } from './verify';
 
 export const catalogue = {
   alertDetail,
@@ -18,4 +22,8 @@ export const catalogue = {
   gate,
   gates,
   watchList,
+  issue,
+  permits,
+  stock,
+  verify,
 };

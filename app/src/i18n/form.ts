@@ -26,6 +26,19 @@ export const form = {
     en: 'Enter a date, such as 31/03/2030',
     hi: 'तारीख़ लिखें, जैसे 31/03/2030',
   },
+  days: {
+    date: { en: 'Date', hi: 'तारीख़' },
+    today: { en: 'Today', hi: 'आज' },
+    yesterday: { en: 'Yesterday', hi: 'कल' },
+    week: { en: 'Last 7 days', hi: 'पिछले 7 दिन' },
+    month: { en: 'Last 30 days', hi: 'पिछले 30 दिन' },
+    from: { en: 'From', hi: 'कब से' },
+    to: { en: 'To', hi: 'कब तक' },
+    backwards: {
+      en: 'This is before the first day',
+      hi: 'यह शुरू की तारीख़ से पहले है',
+    },
+  },
   plate: {
     en: 'Enter a number plate, such as UP 32 AB 1234',
     hi: 'गाड़ी नंबर लिखें, जैसे UP 32 AB 1234',

@@ -1,0 +1,46 @@
+import type { PermitState } from '@mining-permits/contract/enums';
+import type { Permit } from '@mining-permits/contract/schemas/permits';
+import { useTranslation } from 'react-i18next';
+import { useLabels } from '../../hooks/useLabels';
+import { useNow } from '../../hooks/useNow';
+import type { Tone } from '../../theme';
+import type { Status } from '../atoms/Marks';
+
+const TONES: Record<PermitState | 'unloaded', Tone> = {
+  issued: 'good',
+  in_transit: 'info',
+  unloaded: 'caution',
+  delivered: 'neutral',
+  expired: 'danger',
+  cancelled: 'danger',
+};
+
+export const isOpen = ({ state }: Permit): boolean =>
+  state === 'issued' || state === 'in_transit';
+
+/** A kept copy may have run out since the server last saw it. */
+export const stateAt = (permit: Permit, now: number): PermitState =>
+  isOpen(permit) && Date.parse(permit.validUntil) <= now
+    ? 'expired'
+    : permit.state;
+
+export interface Standing {
+  status: Status;
+  /** "3 h 20 min", while the permit is live. */
+  timeLeft: string | undefined;
+}
+
+export function useStanding(permit: Permit): Standing {
+  const { t } = useTranslation();
+  const labels = useLabels();
+  const until = Date.parse(permit.validUntil);
+  const now = useNow(until);
+  const stored = stateAt(permit, now);
+  const state =
+    stored === 'in_transit' && permit.unloadedAt ? 'unloaded' : stored;
+  return {
+    status: { label: t(`permits.states.${state}`), tone: TONES[state] },
+    timeLeft:
+      permit.live && until > now ? labels.duration(until - now) : undefined,
+  };
+}

@@ -1,0 +1,2 @@
+export { AddStockScreen, AdjustStockScreen } from './EntryScreens';
+export { StockScreen } from './StockScreen';
