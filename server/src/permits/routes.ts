@@ -18,9 +18,11 @@ import {
   issueSuggestions,
   listPermits,
   permitDetail,
+  visiblePermit,
 } from './queries';
 import { lookUp } from './verify/lookUp';
 import { permitVerifier } from './verify/verify';
+import { presentPermit } from './view';
 
 export const permitsArea: Area = {
   counts: countPermits,
@@ -108,6 +110,34 @@ export const permitsArea: Area = {
         },
       },
       request => permitDetail(request.context(), request.params.id)
+    );
+
+    api.get(
+      '/permits/:id/pdf',
+      {
+        config: { access: ROLES },
+        schema: {
+          summary: 'Print a permit, in Hindi and English',
+          params: IdParams,
+        },
+      },
+      async (request, reply) => {
+        const context = request.context();
+        const permit = presentPermit(
+          await visiblePermit(context, request.params.id),
+          context.now
+        );
+        // Loaded on first use: pdfkit and the fonts would slow every start.
+        const { permitPdf } = await import('./pdf/sheet');
+        const pdf = await permitPdf(permit, context.now);
+        return reply
+          .type('application/pdf')
+          .header(
+            'content-disposition',
+            `attachment; filename="${permit.number}.pdf"`
+          )
+          .send(pdf);
+      }
     );
 
     endingRoutes(api);
