@@ -20,7 +20,7 @@ interface Flags {
   location?: LatLng;
   photo?: string;
   file?: string;
-  dates?: DateOrder;
+  dateOrder?: DateOrder;
 }
 
 type Outcome = CheckpointEvent | RefusalBody;
@@ -80,7 +80,7 @@ async function sendOne(flags: Flags): Promise<void> {
 async function sendFile(flags: Flags, file: string): Promise<void> {
   const { events, ignoredColumns } = readEventFile(
     await readFile(file),
-    flags.dates
+    flags.dateOrder
   );
   if (ignoredColumns.length > 0)
     console.error(`Ignored columns: ${ignoredColumns.join(', ')}`);
@@ -141,7 +141,7 @@ export const gateCommand = new Command('gate')
     ])
   )
   .addOption(
-    new Option('--dates <order>', 'how the file writes 01/02/2027').choices([
+    new Option('--date-order <order>', 'how the file writes 01/02/2027').choices([
       'dmy',
       'mdy',
     ])
