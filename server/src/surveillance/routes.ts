@@ -6,6 +6,7 @@ import {
 import { cappedCount } from '../db/paging';
 import { eventPhotos } from '../db/tables/surveillance';
 import type { Area } from '../http/api';
+import type { Services } from '../services';
 import { alertRoutes } from './alerts/alertRoutes';
 import { countOpenAlerts } from './alerts/lists';
 import { serveLiveAlerts } from './alerts/live';
@@ -15,11 +16,20 @@ import { leaseMaps } from './events/leaseMap';
 import { whereNeedsPlate } from './events/queries';
 import { gateRoutes } from './gates/gateRoutes';
 import { gateGuard } from './gates/guard';
+import { readWaitingPhotos } from './reader/queue';
 import { refreshWatchList, watchList } from './watch/list';
+
+const leaseCaches = new WeakMap<Services, ReturnType<typeof leaseMaps>>();
+
+/** A server's routes and jobs share one map of the leases. */
+function leasesOf(services: Services): ReturnType<typeof leaseMaps> {
+  if (!leaseCaches.has(services)) leaseCaches.set(services, leaseMaps());
+  return leaseCaches.get(services)!;
+}
 
 export const surveillanceArea: Area = {
   async routes(api, services) {
-    const leases = leaseMaps();
+    const leases = leasesOf(services);
     gateRoutes(api);
     gateEventRoutes(api, gateGuard(services), eventIntake(services, leases));
     officerEventRoutes(api, leases);
@@ -50,6 +60,11 @@ export const surveillanceArea: Area = {
   },
 
   jobs: [
+    {
+      name: 'read gate photos',
+      cron: '* * * * * *',
+      run: services => readWaitingPhotos(services, leasesOf(services)),
+    },
     {
       name: 'rank the watch list',
       cron: '*/15 * * * *',

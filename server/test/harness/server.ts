@@ -57,9 +57,13 @@ export async function startServer({
     async runJobs() {
       for (const job of TIMED_JOBS) await job.run(current.services);
     },
-    async restart() {
+    async restart(whileDown?) {
       await current.close();
-      current = await open();
+      try {
+        await whileDown?.();
+      } finally {
+        current = await open();
+      }
     },
     async another() {
       const other = await open();

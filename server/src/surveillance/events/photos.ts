@@ -1,12 +1,8 @@
-import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/store';
 import { files } from '../../db/tables/files';
 import { eventPhotos } from '../../db/tables/surveillance';
 import { fileUrlOf, holdFiles } from '../../files/records';
 import type { EventView, PhotoRow } from './present';
-
-/** Told when a photo is waiting for the plate reader. */
-export const PHOTO_CHANNEL = 'photos';
 
 /** A file that is already on the shelf. */
 export interface Photo {
@@ -42,6 +38,5 @@ export async function recordPhoto(
       receivedAt: now,
     })
     .returning();
-  if (toRead) await tx.execute(sql`select pg_notify(${PHOTO_CHANNEL}, '')`);
   return photo!;
 }

@@ -9,5 +9,7 @@ export const NO_READING: Reading = { plate: null, confidence: 0 };
 const CONFIDENT = 0.75;
 
 /** Whether a truck may be judged on this reading with no officer looking. */
-export const isConfident = ({ confidence }: Reading): boolean =>
-  confidence >= CONFIDENT;
+export const isConfident = (
+  reading: Reading
+): reading is Reading & { plate: string } =>
+  reading.plate !== null && reading.confidence >= CONFIDENT;

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { MINUTE_MS } from '@mining-permits/contract/time';
 import { packagePath } from '../../paths';
@@ -29,20 +30,30 @@ function stop(): void {
   worker = undefined;
 }
 
+const fail = (how: string) => (): never => {
+  throw new Error(`The plate reader's thread ${how}`);
+};
+
 async function ask(photo: Uint8Array): Promise<Reading> {
   clearTimeout(idle);
-  const thread = (worker ??= startWorker().on('error', stop));
+  // An error that comes after its read was given up must not end the server.
+  const thread = (worker ??= startWorker().on('error', () => {}));
+  const abandon = new AbortController();
+  const { signal } = abandon;
   try {
-    const answer = once(thread, 'message', {
-      signal: AbortSignal.timeout(READ_TIMEOUT_MS),
-    });
     thread.ref();
     thread.postMessage(photo);
-    return (await answer)[0] as Reading;
+    const [reading] = await Promise.race([
+      once(thread, 'message', { signal }),
+      once(thread, 'exit', { signal }).then(fail('ended')),
+      sleep(READ_TIMEOUT_MS, null, { signal }).then(fail('hung')),
+    ]);
+    return reading as Reading;
   } catch (error) {
     stop();
     throw error;
   } finally {
+    abandon.abort();
     thread.unref();
     idle = setTimeout(stop, IDLE_MS).unref();
   }
