@@ -66,6 +66,31 @@ CREATE TABLE "installation" (
 	"terms_version" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"district" text NOT NULL,
+	"steps" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"state" text NOT NULL,
+	"service_type" text NOT NULL,
+	"fields" jsonb NOT NULL,
+	"attachments" jsonb NOT NULL,
+	"remarks" text
+);
+--> statement-breakpoint
+CREATE TABLE "complaints" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"district" text NOT NULL,
+	"steps" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"state" text NOT NULL,
+	"text" text NOT NULL,
+	"location" jsonb NOT NULL,
+	"photos" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "file_holders" (
 	"file_id" uuid NOT NULL,
 	"record_id" uuid NOT NULL,
@@ -208,6 +233,31 @@ CREATE TABLE "permits" (
 	"cancelled_by" uuid,
 	"void_reason" text,
 	CONSTRAINT "permits_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "alert_days" (
+	"day" date NOT NULL,
+	"district" text NOT NULL,
+	"kind" text NOT NULL,
+	"raised" integer NOT NULL,
+	"resolved" integer NOT NULL,
+	"ms" bigint NOT NULL,
+	CONSTRAINT "alert_days_day_district_kind_pk" PRIMARY KEY("day","district","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "permit_days" (
+	"day" date NOT NULL,
+	"district" text NOT NULL,
+	"mineral" text NOT NULL,
+	"permits" integer NOT NULL,
+	"kg" bigint NOT NULL,
+	"cancelled" integer NOT NULL,
+	CONSTRAINT "permit_days_day_district_mineral_pk" PRIMARY KEY("day","district","mineral")
+);
+--> statement-breakpoint
+CREATE TABLE "report_progress" (
+	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"up_to" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "site_terms" (
@@ -373,6 +423,8 @@ CREATE TABLE "vehicles" (
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "role_documents" ADD CONSTRAINT "role_documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_holders" ADD CONSTRAINT "file_holders_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "site_terms" ADD CONSTRAINT "site_terms_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -388,6 +440,14 @@ CREATE INDEX "audit_by_officers" ON "audit_entries" USING btree ("seq") WHERE "a
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "audit_by_actor" ON "audit_entries" USING btree ("actor_id","seq") WHERE "audit_entries"."by_officer";--> statement-breakpoint
 CREATE INDEX "idempotent_answers_at_index" ON "idempotent_answers" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "applications_user_id_id_index" ON "applications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "applications_district_id_index" ON "applications" USING btree ("district","id");--> statement-breakpoint
+CREATE INDEX "applications_district_state_id_index" ON "applications" USING btree ("district","state","id");--> statement-breakpoint
+CREATE INDEX "applications_state_id_index" ON "applications" USING btree ("state","id");--> statement-breakpoint
+CREATE INDEX "complaints_user_id_id_index" ON "complaints" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "complaints_district_id_index" ON "complaints" USING btree ("district","id");--> statement-breakpoint
+CREATE INDEX "complaints_district_state_id_index" ON "complaints" USING btree ("district","state","id");--> statement-breakpoint
+CREATE INDEX "complaints_state_id_index" ON "complaints" USING btree ("state","id");--> statement-breakpoint
 CREATE INDEX "files_uploader_id_created_at_index" ON "files" USING btree ("uploader_id","created_at");--> statement-breakpoint
 CREATE INDEX "offers_seller_id_id_index" ON "offers" USING btree ("seller_id","id");--> statement-breakpoint
 CREATE INDEX "offers_on_sale_index" ON "offers" USING btree ("id") WHERE "offers"."active" and "offers"."available_kg" > 0;--> statement-breakpoint
@@ -406,6 +466,7 @@ CREATE INDEX "permits_reg_no_issued_at_id_index" ON "permits" USING btree ("reg_
 CREATE INDEX "permits_issuer_id_issued_at_id_index" ON "permits" USING btree ("issuer_id","issued_at","id");--> statement-breakpoint
 CREATE INDEX "permits_carrier_id_issued_at_id_index" ON "permits" USING btree ("carrier_id","issued_at","id");--> statement-breakpoint
 CREATE INDEX "permits_issued_at_id_index" ON "permits" USING btree ("issued_at","id");--> statement-breakpoint
+CREATE INDEX "permits_cancelled_at_index" ON "permits" USING btree ("cancelled_at") WHERE "permits"."cancelled_at" is not null;--> statement-breakpoint
 CREATE INDEX "permits_state_issued_at_id_index" ON "permits" USING btree ("state","issued_at","id");--> statement-breakpoint
 CREATE INDEX "permits_type_issued_at_id_index" ON "permits" USING btree ("type","issued_at","id") WHERE "permits"."type" <> 'eMM11';--> statement-breakpoint
 CREATE INDEX "permits_receiver_id_issued_at_id_index" ON "permits" USING btree ("receiver_id","issued_at","id") WHERE "permits"."receiver_id" is not null;--> statement-breakpoint
@@ -420,6 +481,7 @@ CREATE INDEX "alerts_district_queue" ON "alerts" USING btree ("district","state"
 CREATE UNIQUE INDEX "alerts_once" ON "alerts" USING btree ("reg_no","kind","scope");--> statement-breakpoint
 CREATE INDEX "alerts_event_id_index" ON "alerts" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "alerts_created_at_index" ON "alerts" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "alerts_resolved_at_index" ON "alerts" USING btree ("resolved_at") WHERE "alerts"."resolved_at" is not null;--> statement-breakpoint
 CREATE INDEX "alerts_plate_part" ON "alerts" USING gin ("reg_no" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "checkpoint_events_reg_no_captured_at_index" ON "checkpoint_events" USING btree ("reg_no","captured_at");--> statement-breakpoint
 CREATE INDEX "checkpoints_district_id_index" ON "checkpoints" USING btree ("district","id");--> statement-breakpoint

@@ -1,5 +1,7 @@
 import { accountsArea } from './accounts/routes';
 import { demoArea } from './demo/routes';
+import { eservicesArea } from './eservices/routes';
+import { reportsArea } from './reports/routes';
 import { filesArea } from './files/routes';
 import { sitesArea } from './sites/routes';
 import { surveillanceArea } from './surveillance/routes';
@@ -19,4 +21,6 @@ export const AREAS: Area[] = [
   permitsArea,
   marketArea,
   surveillanceArea,
+  eservicesArea,
+  reportsArea,
 ];

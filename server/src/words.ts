@@ -43,6 +43,9 @@ void i18n.init({
 
 const TONNE = { en: 't', hi: 'टन' };
 
+export const districtIn = (name: string, language: Language): string =>
+  language === 'hi' ? districtNamed(name).hi : name;
+
 const formats: Record<string, (value: never, language: Language) => string> = {
   tonnes: (kg: number, language) =>
     `${formatNumber(toTonnes(kg))} ${TONNE[language]}`,
@@ -50,8 +53,7 @@ const formats: Record<string, (value: never, language: Language) => string> = {
   plate: formatPlate,
   moment: formatMoment,
   day: formatDay,
-  district: (name: string, language) =>
-    language === 'hi' ? districtNamed(name).hi : name,
+  district: districtIn,
   mineral: (mineral: Mineral, language) => MINERAL_NAMES[mineral][language],
   phrase: (key: PhraseKey, language) => PHRASES[key][language],
 };

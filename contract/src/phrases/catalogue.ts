@@ -1,5 +1,6 @@
 import { accountPhrases, accountRefusals } from './accounts';
 import { demoPhrases } from './demo';
+import { eservicePhrases, eserviceRefusals } from './eservices';
 import { sitePhrases, siteRefusals } from './sites';
 import { marketPhrases, marketRefusals } from './market';
 import { permitPhrases, permitRefusals } from './permits';
@@ -11,6 +12,7 @@ import { surveillancePhrases, surveillanceRefusals } from './surveillance';
 export const REFUSALS = {
   ...requestRefusals,
   ...accountRefusals,
+  ...eserviceRefusals,
   ...siteRefusals,
   ...stockRefusals,
   ...permitRefusals,
@@ -23,6 +25,7 @@ export const PHRASES = {
   ...REFUSALS,
   ...demoPhrases,
   ...accountPhrases,
+  ...eservicePhrases,
   ...sitePhrases,
   ...stockPhrases,
   ...permitPhrases,

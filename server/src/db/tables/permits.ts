@@ -69,6 +69,9 @@ export const permits = pgTable(
     index().on(table.issuerId, table.issuedAt, table.id),
     index().on(table.carrierId, table.issuedAt, table.id),
     index().on(table.issuedAt, table.id),
+    index()
+      .on(table.cancelledAt)
+      .where(sql`${table.cancelledAt} is not null`),
     index().on(table.state, table.issuedAt, table.id),
     index()
       .on(table.type, table.issuedAt, table.id)

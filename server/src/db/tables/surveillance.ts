@@ -135,6 +135,9 @@ export const alerts = pgTable(
     uniqueIndex('alerts_once').on(table.regNo, kind, table.scope),
     index().on(table.eventId),
     index().on(createdAt),
+    index()
+      .on(table.resolvedAt)
+      .where(sql`${table.resolvedAt} is not null`),
     index('alerts_plate_part').using('gin', table.regNo.op('gin_trgm_ops')),
   ]
 );
