@@ -141,10 +141,10 @@ export const gateCommand = new Command('gate')
     ])
   )
   .addOption(
-    new Option('--date-order <order>', 'how the file writes 01/02/2027').choices([
-      'dmy',
-      'mdy',
-    ])
+    new Option(
+      '--date-order <order>',
+      'how the file writes 01/02/2027'
+    ).choices(['dmy', 'mdy'])
   )
   .action((flags: Flags) =>
     flags.file ? sendFile(flags, flags.file) : sendOne(flags)

@@ -12,7 +12,12 @@ export const serverOptions = (flags: ServeFlags): ServerOptions => ({
   testPayments: flags.testPayments ?? false,
   paymentService: paymentSettings(process.env),
   clock: () => new Date(),
-  logger: { level: process.env.LOG_LEVEL ?? 'info', stream: process.stderr },
+  logger: {
+    level: process.env.LOG_LEVEL ?? 'info',
+    stream: process.stderr,
+    // @fastify/multipart traces a request's headers, its token among them.
+    redact: ['busboyOptions'],
+  },
 });
 
 /** Listens until SIGINT or SIGTERM, then finishes what is under way. */

@@ -150,15 +150,12 @@ describe('hints', () => {
       'empty_return',
     ]);
     const regNo = cast.stray();
-    await server
-      .services()
-      .store.db.insert(desiltingPermissions)
-      .values({
-        regNo,
-        fromDay: '2030-03-01',
-        toDay: '2030-03-01',
-        applicationId: permit.id,
-      });
+    await server.services().store.db.insert(desiltingPermissions).values({
+      regNo,
+      fromDay: '2030-03-01',
+      toDay: '2030-03-01',
+      applicationId: permit.id,
+    });
     expect(hintsIn(await cast.gate.send(regNo))).toEqual(['desilting']);
     expect(hintsIn(await cast.gate.send('UP77KT4599'))).toEqual([]);
   });
