@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import type { Status } from '../../../components';
-import { useAlertCounts } from '../../../hooks/api/useAlerts';
+import { useHomeCounts } from '../../../hooks/api/useSession';
 import { useLabels } from '../../../hooks/useLabels';
 
 /** What nobody has looked at yet, whatever the filters. */
 export function useHeadline(): Status | undefined {
   const { t } = useTranslation();
   const labels = useLabels();
-  const open = useAlertCounts({ state: 'open' }).data?.severity;
-  if (!open) return undefined;
-  if (open.high > 0) {
+  const { openAlerts, highAlerts } = useHomeCounts().data ?? {};
+  if (openAlerts === undefined) return undefined;
+  if (highAlerts) {
     return {
-      label: t('alerts.highCount', { value: labels.count(open.high) }),
+      label: t('alerts.highCount', { value: labels.count(highAlerts) }),
       tone: 'danger',
     };
   }
-  return open.low > 0
+  return openAlerts > 0
     ? {
-        label: t('alerts.openCount', { value: labels.count(open.low) }),
+        label: t('alerts.openCount', { value: labels.count(openAlerts) }),
         tone: 'caution',
       }
     : { label: t('alerts.allClear'), tone: 'good' };
