@@ -11,7 +11,6 @@ declare module '../params' {
     NeedsPlate: undefined;
     WatchList: undefined;
     DemoEvent: undefined;
-    PermitDetail: { id: string };
   }
 }
 
