@@ -1,3 +1,5 @@
+import { toKg, toTonnes } from './quantities';
+
 export const ORDER_STATES = [
   'placed',
   'paid',
@@ -31,3 +33,8 @@ export const DAYS_TO_DISPATCH = 7;
 /** In rupees. With MAX_TONNES, keeps every amount in paise exact in a double. */
 export const MAX_PRICE_PER_TONNE = 100_000;
 export const MAX_ADDRESS_LENGTH = 200;
+
+export const tonnesToDispatch = (order: {
+  qtyTonnes: number;
+  dispatchedTonnes: number;
+}): number => toTonnes(toKg(order.qtyTonnes) - toKg(order.dispatchedTonnes));

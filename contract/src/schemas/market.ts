@@ -144,6 +144,9 @@ export const OrderQuery = ListQuery({
 });
 export type OrderQuery = Static<typeof OrderQuery>;
 
+/** Any part of a plate. */
+export const OrderVehicleQuery = Type.Object({ q: Type.Optional(Text(24)) });
+
 export const Payment = Type.Object({
   /** Only the stand-in reads it. */
   outcome: Type.Optional(OneOf(PAYMENT_OUTCOMES)),

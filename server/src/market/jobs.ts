@@ -19,7 +19,8 @@ import type { Context } from '../services';
 
 export const whereOpenJob = and(
   eq(orders.state, 'paid'),
-  isNotNull(orders.acceptedAt)
+  isNotNull(orders.acceptedAt),
+  sql`${orders.sellerId} in (select id from ${users} where status = 'active')`
 );
 
 /** Grows with the distance on the globe, and is whole, so a cursor holds it. */
@@ -63,7 +64,7 @@ export async function listJobs(
       .innerJoin(users, eq(users.id, orders.sellerId))
       .$dynamic(),
     {
-      where: and(whereOpenJob, eq(users.status, 'active')),
+      where: whereOpenJob,
       by: [remoteness(origin), orders.seq],
       keyOf: row => [row.remoteness, row.seq],
       ascending: true,

@@ -9,14 +9,16 @@ import {
   Order,
   OrderDetail,
   OrderQuery,
+  OrderVehicleQuery,
 } from '@mining-permits/contract/schemas/market';
+import { VehicleMatch } from '@mining-permits/contract/schemas/vehicles';
 import type { FastifyRequest } from 'fastify';
 import Type from 'typebox';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { acceptOrder, cancelOrder, lapseOverdue } from './acts';
 import { placeOrder } from './place';
-import { listOrders, orderDetail, whereMine } from './queries';
+import { listOrders, orderDetail, orderVehicles, whereMine } from './queries';
 
 export function orderRoutes(api: Api, services: Services): void {
   // The seller's deadline holds whether or not the timed job has run.
@@ -67,6 +69,21 @@ export function orderRoutes(api: Api, services: Services): void {
       },
     },
     request => orderDetail(request.context(), request.params.id)
+  );
+
+  api.get(
+    '/orders/:id/vehicles',
+    {
+      config: { access: SELLERS },
+      schema: {
+        summary: "Find a vehicle of the order's transporter",
+        params: IdParams,
+        querystring: OrderVehicleQuery,
+        response: { 200: PageOf(VehicleMatch) },
+      },
+    },
+    request =>
+      orderVehicles(request.context(), request.params.id, request.query.q)
   );
 
   api.post(

@@ -12,6 +12,7 @@ import type {
   OrderDetail,
   OrderQuery,
 } from '@mining-permits/contract/schemas/market';
+import type { VehicleMatch } from '@mining-permits/contract/schemas/vehicles';
 import { and, desc, eq, inArray, isNull, lt, not, type SQL } from 'drizzle-orm';
 import { cappedCount, given, mapPage, pageOf } from '../db/paging';
 import { orders, orderSteps, refunds } from '../db/tables/market';
@@ -19,8 +20,9 @@ import { presentStep } from '../permits/timeline';
 import { iso } from '../permits/view';
 import { found } from '../refusal';
 import type { Actor, Context } from '../services';
+import { findVehicles } from '../vehicles/queries';
 import { whereOpenJob } from './jobs';
-import { actionsFor, maySee } from './powers';
+import { actionsFor, checkAllowed, maySee } from './powers';
 import { whereOverdue, whereUnaccepted } from './state';
 import { presentOrder, selectOrders, type OrderView } from './view';
 
@@ -83,6 +85,17 @@ export async function orderDetail(
     timeline: steps.toReversed().map(step => presentStep(language, step)),
     actions: actionsFor(actor, order, now),
   };
+}
+
+/** A seller sees a transporter's fleet only while there is a load to send. */
+export async function orderVehicles(
+  context: Context,
+  id: string,
+  q = ''
+): Promise<Page<VehicleMatch>> {
+  const order = await visibleOrder(context, id);
+  checkAllowed('dispatch', context.actor, order, context.now);
+  return findVehicles(context, q, order.transporterId!);
 }
 
 export async function listOrders(

@@ -108,9 +108,11 @@ export async function listVehicles(
   return mapPage(page, presentVehicle);
 }
 
+/** Within one transporter's fleet, `q` may be blank. */
 export async function findVehicles(
   { db, now }: Context,
-  q: string
+  q: string,
+  transporterId?: string
 ): Promise<Page<VehicleMatch>> {
   const matching = (where: SQL | undefined) =>
     db
@@ -129,14 +131,20 @@ export async function findVehicles(
       })
       .from(vehicles)
       .innerJoin(users, eq(users.id, vehicles.transporterId))
-      .where(and(where, eq(users.status, 'active')))
+      .where(
+        and(
+          where,
+          eq(users.status, 'active'),
+          given(transporterId, id => eq(vehicles.transporterId, id))
+        )
+      )
       .orderBy(vehicles.regNo)
       .limit(MATCHES_SHOWN);
   // A whole plate comes first, ahead of longer ones that contain it.
   const whole = plateKey(q) ?? '';
   const [exact, partial] = await Promise.all([
     matching(eq(vehicles.regNo, whole)),
-    matching(wherePlateHas(q)),
+    matching(transporterId && !q ? undefined : wherePlateHas(q)),
   ]);
   const items = [
     ...exact,

@@ -136,6 +136,7 @@ test('jobs are listed nearest first, taken once, and can be released', async () 
   const take = (who, { id }) => who.try.post(`/jobs/${id}/accept`);
   expect((await take(near.carrier, unaccepted)).status).toBe(404);
   expect((await take(near.carrier, job)).body.state).toBe('assigned');
+  expect(await counts(near.carrier)).toMatchObject({ openOrders: 1 });
   expect(await codeOf(take(far.carrier, job))).toBe('job_taken');
   await near.carrier.post(`/jobs/${job.id}/release`);
   expect((await take(far.carrier, job)).body.transporterId).toBe(
@@ -209,6 +210,16 @@ test('a permit must fit its order, or nothing is stored', async () => {
     expect(await codeOf(seller.try.post('/permits', body))).toBe(code);
   }
   expect((await seller.get('/permits')).items).toEqual([]);
+});
+
+test("a seller finds the vehicles of its order's transporter, and no others", async () => {
+  const [trade, other] = [await newTrade(server), await newTrade(server)];
+  const path = `/orders/${(await trade.assigned()).id}/vehicles`;
+  const found = async (query?) =>
+    (await trade.seller.get(path, query)).items.map(({ id }) => id);
+  expect(await found()).toEqual([trade.carrier.vehicle.id]);
+  expect(await found({ q: other.carrier.vehicle.regNo })).toEqual([]);
+  expect((await other.seller.try.get(path)).status).toBe(404);
 });
 
 test('closing refunds what has not left, and a load voided later too', async () => {

@@ -78,6 +78,9 @@ export const orders = pgTable(
       index().on(party, table.state, table.seq),
     ]),
     index().on(table.state, table.seq),
+    index()
+      .on(table.paidAt)
+      .where(sql`${table.state} = 'paid' and ${table.acceptedAt} is null`),
   ]
 );
 
