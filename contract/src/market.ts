@@ -32,7 +32,8 @@ export const HOURS_TO_ACCEPT = 48;
 export const DAYS_TO_DISPATCH = 7;
 /** In rupees. With MAX_TONNES, keeps every amount in paise exact in a double. */
 export const MAX_PRICE_PER_TONNE = 100_000;
-export const MAX_ADDRESS_LENGTH = 200;
+/** Leaves room for the town's name in a permit's destination. */
+export const MAX_ADDRESS_LENGTH = 100;
 
 export const tonnesToDispatch = (order: {
   qtyTonnes: number;

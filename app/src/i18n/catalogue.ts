@@ -11,6 +11,7 @@ import { issue } from './issue';
 import { permits } from './permits';
 import { stock } from './stock';
 import { verify } from './verify';
+import { market } from './market';
 
 export const catalogue = {
   alertDetail,
@@ -26,4 +27,5 @@ export const catalogue = {
   permits,
   stock,
   verify,
+  market,
 };

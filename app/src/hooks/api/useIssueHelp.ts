@@ -5,6 +5,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { ordersApi } from '../../api/endpoints/market';
 import { permitsApi } from '../../api/endpoints/permits';
 import { useDebounced } from '../useDebounced';
 import { PERMITS_KEY } from './keptPermits';
@@ -22,25 +23,33 @@ export interface Matches<Item> {
 function useMatches<Item>(
   name: string,
   find: (q: string) => Promise<Page<Item>>,
-  typed: string
+  typed: string,
+  from = SEARCH_FROM
 ): Matches<Item> {
   const text = typed.trim();
   const q = useDebounced(text);
   const { data, error, isPlaceholderData } = useQuery({
     queryKey: [...PERMITS_KEY, name, q],
     queryFn: () => find(q),
-    enabled: q.length >= SEARCH_FROM,
+    enabled: q.length >= from,
     placeholderData: keepPreviousData,
   });
   return {
-    items: text.length >= SEARCH_FROM ? data?.items : undefined,
+    items: text.length >= from ? data?.items : undefined,
     settled: q === text && !isPlaceholderData,
     error,
   };
 }
 
-export const useVehicleMatches = (typed: string) =>
-  useMatches('vehicles', permitsApi.findVehicles, typed);
+/** For an order they are its transporter's, and show before any typing. */
+export const useVehicleMatches = (typed: string, orderId?: string) =>
+  useMatches(
+    orderId ?? 'vehicles',
+    q =>
+      orderId ? ordersApi.vehicles(orderId, q) : permitsApi.findVehicles(q),
+    typed,
+    orderId ? 0 : SEARCH_FROM
+  );
 
 export const useReceiverMatches = (typed: string) =>
   useMatches('receivers', permitsApi.findReceivers, typed);

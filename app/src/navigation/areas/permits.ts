@@ -1,6 +1,6 @@
 import {
   OFFICERS,
-  RECEIVERS,
+  BUYERS,
   ROLES,
   SELLERS,
 } from '@mining-permits/contract/roles';
@@ -11,7 +11,7 @@ declare module '../params' {
     Permits: { only?: 'live' | 'incoming' } | undefined;
     PermitDetail: { id: string };
     /** With `another`, the draft is the last permit's terms, less its plate. */
-    IssuePermit: { another?: 'yes' } | undefined;
+    IssuePermit: { another?: 'yes'; orderId?: string } | undefined;
     Verify: undefined;
   }
 }
@@ -54,7 +54,7 @@ export const permits: Area = {
     { ...live, roles: SELLERS },
     { ...live, roles: ['transporter'], banner: 'permits.liveBanner' },
     {
-      roles: RECEIVERS,
+      roles: [...BUYERS, ...SELLERS],
       count: 'incomingPermits',
       label: 'permits.incoming',
       icon: 'download',

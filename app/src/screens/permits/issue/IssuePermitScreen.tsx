@@ -1,3 +1,4 @@
+import { tonnesToDispatch } from '@mining-permits/contract/market';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,7 +8,9 @@ import {
   Notice,
   Screen,
 } from '../../../components';
+import { useOrder } from '../../../hooks/api/useMarket';
 import { useBalances, useSources } from '../../../hooks/api/useStock';
+import { useLabels } from '../../../hooks/useLabels';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/params';
 import { QuantityField, VehicleFields } from './LoadFields';
 import { ReceiverField } from './ReceiverField';
@@ -20,11 +23,12 @@ function IssueFormScreen({
   ...choices
 }: IssueChoices & { another: boolean }): ReactElement {
   const { t } = useTranslation();
+  const labels = useLabels();
   const navigation = useAppNavigation();
   const issue = useIssueForm(choices, ({ id }) =>
     navigation.replace('PermitDetail', { id })
   );
-  const { form, values } = issue;
+  const { form, values, order } = issue;
   return (
     <FormScreen
       title={t('issue.title')}
@@ -37,11 +41,21 @@ function IssueFormScreen({
           message={t('issue.unanswered', { plate: values.unanswered })}
         />
       )}
+      {order && (
+        <Notice
+          message={t('market.dispatching', {
+            number: order.number,
+            buyer: order.buyerName,
+            transporter: order.transporterName,
+            tonnes: labels.tonnes(tonnesToDispatch(order)),
+          })}
+        />
+      )}
       <SourceFields {...issue} />
       <VehicleFields {...issue} autoFocus={another} />
       <QuantityField {...issue} />
       <TripFields {...issue} />
-      <ReceiverField {...issue} />
+      {!order && <ReceiverField {...issue} />}
       <OptionalFields {...issue} />
     </FormScreen>
   );
@@ -53,20 +67,31 @@ export function IssuePermitScreen({
   const { t } = useTranslation();
   const sources = useSources();
   const balances = useBalances();
-  const [first, ...others] = sources.data ?? [];
-  if (first && balances.data) {
+  const orderId = route.params?.orderId;
+  const order = useOrder(orderId);
+  const orderReady = !orderId || order.data;
+  const [first, ...others] = (sources.data ?? []).filter(
+    ({ lease }) => !lease || !order.data || lease.mineral === order.data.mineral
+  );
+  if (first && balances.data && orderReady) {
     return (
       <IssueFormScreen
         sources={[first, ...others]}
         balances={balances.data}
+        order={order.data}
         another={!!route.params?.another}
       />
     );
   }
   const query = {
-    data: balances.data && sources.data,
-    error: sources.error ?? balances.error,
-    refetch: () => Promise.all([sources.refetch(), balances.refetch()]),
+    data: orderReady && balances.data && sources.data,
+    error: sources.error ?? balances.error ?? order.error,
+    refetch: () =>
+      Promise.all([
+        sources.refetch(),
+        balances.refetch(),
+        orderId && order.refetch(),
+      ]),
   };
   return (
     <Screen title={t('issue.title')}>

@@ -2,6 +2,7 @@ import {
   MAX_VALIDITY_HOURS,
   MIN_VALIDITY_HOURS,
 } from '@mining-permits/contract/limits';
+import { MAX_ADDRESS_LENGTH } from '@mining-permits/contract/market';
 import { proposedValidityHours } from '@mining-permits/contract/permitTerms';
 import { kmBetween } from '@mining-permits/contract/places';
 import { type ReactElement, useEffect, useRef } from 'react';
@@ -23,6 +24,7 @@ export function TripFields({
   form: { control, setValue },
   values,
   source,
+  order,
 }: IssueForm): ReactElement {
   const { t } = useTranslation();
   const recent = useSuggestions().data?.destinations ?? [];
@@ -47,7 +49,7 @@ export function TripFields({
           name="destination"
           label={t('permits.destination')}
         />
-        {recent.length > 0 && (
+        {!order && recent.length > 0 && (
           <ChipRow>
             {recent.map(({ destination: name, destPoint: point }) => (
               <Chip
@@ -117,7 +119,7 @@ export function OptionalFields({
         control={control}
         name="address"
         label={t('issue.address')}
-        maxLength={100}
+        maxLength={MAX_ADDRESS_LENGTH}
         optional
       />
       <PlaceField

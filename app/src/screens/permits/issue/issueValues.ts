@@ -1,5 +1,9 @@
 import type { Mineral, PermitType } from '@mining-permits/contract/enums';
+import { MAX_VEHICLE_TONNES } from '@mining-permits/contract/limits';
+import { tonnesToDispatch } from '@mining-permits/contract/market';
+import { proposedValidityHours } from '@mining-permits/contract/permitTerms';
 import { toKg } from '@mining-permits/contract/quantities';
+import type { Order } from '@mining-permits/contract/schemas/market';
 import type {
   NewPermit,
   Permit,
@@ -81,6 +85,21 @@ export function valuesLike(
     receiver: receiverId ? { id: receiverId, name: permit.receiverName } : null,
     loadingPoint: loadedElsewhere ? placeAt(loadingPoint) : null,
     otherState: permit.otherState ?? '',
+  };
+}
+
+/** The rest of an order, with its quantity if one truck could carry that. */
+export function valuesFor(order: Order, source: Source): Partial<IssueValues> {
+  const { mineral, deliveryPoint } = order;
+  const left = tonnesToDispatch(order);
+  return {
+    mineral,
+    qtyTonnes: left <= MAX_VEHICLE_TONNES ? String(left) : '',
+    destination: placeAt(deliveryPoint),
+    address: order.deliveryAddress ?? '',
+    validityHours: String(
+      proposedValidityHours(source.location, deliveryPoint)
+    ),
   };
 }
 

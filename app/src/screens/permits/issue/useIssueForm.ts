@@ -3,6 +3,7 @@ import {
   plateKey,
   readingKey,
 } from '@mining-permits/contract/plates';
+import type { Order } from '@mining-permits/contract/schemas/market';
 import type { PermitDetail } from '@mining-permits/contract/schemas/permits';
 import type { StockBalance } from '@mining-permits/contract/schemas/stock';
 import type { VehicleMatch } from '@mining-permits/contract/schemas/vehicles';
@@ -22,11 +23,14 @@ import {
   type Limits,
   mineralOf,
   permitOf,
+  valuesFor,
 } from './issueValues';
 
 export interface IssueChoices {
   sources: [Source, ...Source[]];
   balances: StockBalance[];
+  /** The order of which this permit is one load. */
+  order?: Order;
 }
 
 export interface IssueForm extends IssueChoices {
@@ -45,19 +49,23 @@ export interface IssueForm extends IssueChoices {
  * already count the permit in question, and must not bar asking for it again.
  */
 export function useIssueForm(
-  { sources, balances }: IssueChoices,
+  { sources, balances, order }: IssueChoices,
   onIssued: (permit: PermitDetail) => void
 ): IssueForm {
   const online = useOnline();
-  const issue = useIssue(ISSUE_DRAFT);
+  const draft = order ? `${ISSUE_DRAFT}-${order.id}` : ISSUE_DRAFT;
+  const issue = useIssue(draft);
   const form = useAppForm<IssueValues>({
-    defaults: blankValues(sources[0], balances),
-    draft: ISSUE_DRAFT,
+    defaults: {
+      ...blankValues(sources[0], balances),
+      ...(order && valuesFor(order, sources[0])),
+    },
+    draft,
     serverFields: { destPoint: 'destination', receiverId: 'receiver' },
   });
   const values = form.watch();
   const source = sources.find(({ id }) => id === values.sourceId) ?? sources[0];
-  const matches = useVehicleMatches(values.vehicleRegNo);
+  const matches = useVehicleMatches(values.vehicleRegNo, order?.id);
   const vehicle = matches.items?.find(
     ({ regNo }) => regNo === plateKey(values.vehicleRegNo)
   );
@@ -70,7 +78,12 @@ export function useIssueForm(
         formatPlate(readingKey(checked.vehicleRegNo))
       );
     try {
-      onIssued(await issue.mutateAsync(permitOf(checked, source)));
+      onIssued(
+        await issue.mutateAsync({
+          ...permitOf(checked, source),
+          orderId: order?.id,
+        })
+      );
     } catch (error) {
       if (isRefusal(error)) form.setValue('unanswered', '');
       throw error;
@@ -85,6 +98,7 @@ export function useIssueForm(
   return {
     sources,
     balances,
+    order,
     form,
     values,
     source,
