@@ -458,6 +458,7 @@ CREATE INDEX "orders_seller_id_state_seq_index" ON "orders" USING btree ("seller
 CREATE INDEX "orders_transporter_id_seq_index" ON "orders" USING btree ("transporter_id","seq");--> statement-breakpoint
 CREATE INDEX "orders_transporter_id_state_seq_index" ON "orders" USING btree ("transporter_id","state","seq");--> statement-breakpoint
 CREATE INDEX "orders_state_seq_index" ON "orders" USING btree ("state","seq");--> statement-breakpoint
+CREATE INDEX "orders_paid_at_index" ON "orders" USING btree ("paid_at") WHERE "orders"."state" = 'paid' and "orders"."accepted_at" is null;--> statement-breakpoint
 CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "refunds_due_at_index" ON "refunds" USING btree ("due_at") WHERE "refunds"."sent_at" is null;--> statement-breakpoint
 CREATE INDEX "permit_checks_permit_id_seq_index" ON "permit_checks" USING btree ("permit_id","seq");--> statement-breakpoint
