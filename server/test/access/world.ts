@@ -11,11 +11,23 @@ export function useWorld() {
 
   beforeAll(async () => {
     const { people } = server;
-    const { seller: lessee, buyer: citizen, carrier, offer, paid } = await newTrade(server);
+    const {
+      seller: lessee,
+      buyer: citizen,
+      carrier,
+      offer,
+      paid,
+    } = await newTrade(server);
     const stockist = await people.stockist({ tonnes: 100 });
     const suspended = await people.lessee();
-    await people.admin.post(`/users/${suspended.id}/suspend`, { reason: 'Inquiry' });
-    const gate = await people.admin.post('/checkpoints', { name: 'Gate', district: 'Banda', location: BANDA });
+    await people.admin.post(`/users/${suspended.id}/suspend`, {
+      reason: 'Inquiry',
+    });
+    const gate = await people.admin.post('/checkpoints', {
+      name: 'Gate',
+      district: 'Banda',
+      location: BANDA,
+    });
     Object.assign(world.who, {
       anyone: people.anyone,
       gate: server.as(gate.key),
@@ -38,14 +50,24 @@ export function useWorld() {
       admin: people.admin,
     });
 
-    const permit = await lessee.post('/permits', permitFrom(lessee, carrier.vehicle, { receiverId: stockist.id }));
+    const permit = await lessee.post(
+      '/permits',
+      permitFrom(lessee, carrier.vehicle, { receiverId: stockist.id })
+    );
     world.permitNumber = permit.number;
-    const event = await world.who.gate.post('/checkpoint-events', { vehicleRegNo: 'MP19HA1234' });
-    const { fileUrl } = await citizen.post('/files', formOf({ file: await photo() }));
+    const event = await world.who.gate.post('/checkpoint-events', {
+      vehicleRegNo: 'MP19HA1234',
+    });
+    const { fileUrl } = await citizen.post(
+      '/files',
+      formOf({ file: await photo() })
+    );
     const [order, job] = [await paid(), await paid()];
     await lessee.post(`/orders/${job.id}/accept`);
     await carrier.post(`/jobs/${job.id}/accept`);
-    const change = await lessee.post(`/leases/${lessee.site.id}`, { annualCapTonnes: 9000 });
+    const change = await lessee.post(`/leases/${lessee.site.id}`, {
+      annualCapTonnes: 9000,
+    });
     Object.assign(world.ids, {
       user: (await people.citizen()).id,
       registration: (await people.department({ pending: true })).id,
@@ -55,13 +77,25 @@ export function useWorld() {
       siteRequest: change.change.id,
       vehicle: carrier.vehicle.id,
       permit: permit.id,
-      checkpoint: (await people.admin.post('/checkpoints', { name: 'Spare', district: 'Banda', location: KANPUR })).id,
+      checkpoint: (
+        await people.admin.post('/checkpoints', {
+          name: 'Spare',
+          district: 'Banda',
+          location: KANPUR,
+        })
+      ).id,
       event: event.id,
       alert: event.alerts[0].id,
       offer: offer.id,
       order: order.id,
       job: job.id,
-      complaint: (await citizen.post('/complaints', { text: 'Digging at night', location: BANDA, photos: [fileUrl] })).id,
+      complaint: (
+        await citizen.post('/complaints', {
+          text: 'Digging at night',
+          location: BANDA,
+          photos: [fileUrl],
+        })
+      ).id,
       application: (await citizen.post('/applications', APPLICATION)).id,
     });
   });
