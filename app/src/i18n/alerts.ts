@@ -1,16 +1,8 @@
+import { ALERT_KIND_NAMES } from '@mining-permits/contract/phrases/alertKinds';
 import type { Strings } from './strings';
 
 export const alerts = {
-  kinds: {
-    no_permit: { en: 'No permit', hi: 'परमिट नहीं' },
-    expired_permit: { en: 'Expired permit', hi: 'परमिट की अवधि खत्म' },
-    overload: { en: 'Overload', hi: 'ओवरलोड' },
-    route_deviation: { en: 'Off route', hi: 'मार्ग से हटकर' },
-    outside_lease: { en: 'Outside lease', hi: 'पट्टे से बाहर लदान' },
-    permit_reuse: { en: 'Permit reused', hi: 'परमिट का दोबारा उपयोग' },
-    cancelled_after_use: { en: 'Cancelled after use', hi: 'उपयोग के बाद रद्द' },
-    cloned_plate: { en: 'Cloned plate', hi: 'नकली नंबर प्लेट' },
-  },
+  kinds: ALERT_KIND_NAMES,
   severities: {
     high: { en: 'High', hi: 'गंभीर' },
     low: { en: 'Low', hi: 'सामान्य' },
@@ -28,7 +20,7 @@ export const alerts = {
   openCount: { en: '{{value}} open', hi: '{{value}} नए' },
   allClear: { en: 'None open', hi: 'कोई नया नहीं' },
   findPlate: { en: 'Search by plate', hi: 'गाड़ी नंबर से खोजें' },
-  state: { en: 'Any state', hi: 'हर स्थिति' },
+  state: { en: 'Any status', hi: 'हर स्थिति' },
   kind: { en: 'Kind', hi: 'प्रकार' },
   byPlate: { en: 'By plate', hi: 'गाड़ी के अनुसार' },
   showOnMap: {

@@ -1,4 +1,5 @@
 import type { Page } from '@mining-permits/contract/schemas/common';
+import type { DemoEvent } from '@mining-permits/contract/schemas/demo';
 import type {
   CheckpointEvent,
   EventQuery,
@@ -6,12 +7,6 @@ import type {
   PlateCorrection,
 } from '@mining-permits/contract/schemas/events';
 import { api } from '../client';
-
-interface DemoEvent {
-  checkpointId: string;
-  vehicleRegNo: string;
-  weightTonnes?: number;
-}
 
 const EVENTS = '/checkpoint-events';
 const at = (id: string): string => `${EVENTS}/${encodeURIComponent(id)}`;

@@ -15,6 +15,7 @@ import { colors, radii, sizes } from '../../../theme';
 import { Card } from '../../atoms/Card';
 import { Icon } from '../../atoms/Icon';
 import { Row } from '../../atoms/Layout';
+import { Spinner } from '../../atoms/Spinner';
 import { Text } from '../../atoms/Text';
 import { boundsOf, pointsOf, shapesOf } from './drawing';
 import { MapCanvas } from './MapCanvas';
@@ -122,22 +123,27 @@ export function MapCard({
         onReady={onReady}
         onFail={onFail}
       />
-      <MapControls
-        onZoom={levels => {
-          steer();
-          camera.current?.zoomBy(levels);
-        }}
-        onFit={() => {
-          steered.current = false;
-          camera.current?.fit(bounds);
-        }}
-      />
+      {state === 'loading' ? (
+        <Spinner />
+      ) : (
+        <MapControls
+          onZoom={levels => {
+            steer();
+            camera.current?.zoomBy(levels);
+          }}
+          onFit={() => {
+            steered.current = false;
+            camera.current?.fit(bounds);
+          }}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
+    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.hero,
     borderWidth: sizes.rule,

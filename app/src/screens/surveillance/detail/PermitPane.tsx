@@ -20,6 +20,7 @@ export function PermitPane({
       <GroupRow
         icon="document-text"
         title={permit.number}
+        subtitle={t(`permits.states.${permit.state}`)}
         onPress={() => navigation.navigate('PermitDetail', { id: permit.id })}
       />
       <GroupRow

@@ -15,7 +15,9 @@ export function GateKey({
   onDone: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const server = useAppSelector(state => state.settings.serverUrl);
+  // In a browser the setting is blank: the server is the page's own.
+  const server =
+    useAppSelector(state => state.settings.serverUrl) || location.origin;
   const copy = async (): Promise<void> => {
     if (await setStringAsync(gate.key)) showToast(t('gates.key.copied'));
     else showToast(t('common.failed'), 'danger');
@@ -28,7 +30,7 @@ export function GateKey({
     >
       <Notice tone="caution" message={t('gates.key.once')} />
       <SummaryCard label={t('gates.key.title')}>
-        <Text variant="value" selectable testID="gate-key">
+        <Text variant="value" selectable>
           {gate.key}
         </Text>
         <Button
