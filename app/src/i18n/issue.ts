@@ -4,6 +4,11 @@ export const issue = {
   title: { en: 'Issue permit', hi: 'परमिट जारी करें' },
   short: { en: 'Issue', hi: 'जारी करें' },
   another: { en: 'Issue another', hi: 'अगला परमिट' },
+  replacesDraft: {
+    en: 'You began a permit for another truck and did not issue it. This one will take its place.',
+    hi: 'आपने दूसरी गाड़ी का परमिट भरना शुरू किया था पर जारी नहीं किया। यह उसकी जगह ले लेगा।',
+  },
+  replaceDraft: { en: 'Replace the draft', hi: 'अधूरा फ़ॉर्म हटाएँ' },
   noSource: {
     en: 'Permits need an approved lease or stockyard that has not run out. Add or renew one first.',
     hi: 'परमिट के लिए स्वीकृत और चालू पट्टा या भंडारण स्थल चाहिए। पहले उसे जोड़ें या उसका नवीनीकरण कराएँ।',

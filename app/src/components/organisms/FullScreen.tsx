@@ -30,7 +30,11 @@ export function FullScreen({
     >
       <View style={[styles.window, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={[styles.page, { backgroundColor: colors[fill] }]}>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           <Column pad="lg">{footer}</Column>
@@ -43,5 +47,7 @@ export function FullScreen({
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   page: { flex: 1, width: '100%', maxWidth: sizes.readable },
+  // A browser focuses it on opening, and would ring the whole page.
+  scroller: { outlineStyle: 'solid', outlineWidth: 0 },
   content: { flexGrow: 1 },
 });

@@ -109,11 +109,19 @@ export function VerdictView({
           {warnings.map(warning => (
             <Notice key={warning} tone="caution" message={warning} />
           ))}
-          <Text variant="label" role="heading" aria-level={2}>
-            {t(sightings.length ? 'verify.seen' : 'verify.neverSeen')}
-          </Text>
-          {sightings.length > 0 && (
-            <Timeline entries={[...sightings].reverse()} />
+          {sightings.length === 0 ? (
+            <Notice
+              tone="neutral"
+              icon="eye-off-outline"
+              message={t('verify.neverSeen')}
+            />
+          ) : (
+            <Column gap="sm">
+              <Text variant="label" role="heading" aria-level={2}>
+                {t('verify.seen')}
+              </Text>
+              <Timeline entries={[...sightings].reverse()} />
+            </Column>
           )}
           <PermitFacts permit={permit} />
         </Column>

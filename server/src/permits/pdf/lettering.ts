@@ -1,23 +1,28 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { openSync } from 'fontkit';
 
 type Doc = PDFKit.PDFDocument;
 
-const fontFile = (weight: string): Buffer =>
-  readFileSync(
+const open = (weight: string): unknown =>
+  openSync(
     createRequire(import.meta.url).resolve(
       `@expo-google-fonts/noto-sans-devanagari/${weight}/NotoSansDevanagari_${weight}.ttf`
     )
   );
 
-/** One family draws both Latin and Devanagari. */
-const FONTS = { regular: fontFile('400Regular'), bold: fontFile('700Bold') };
+/**
+ * One family draws both Latin and Devanagari. It is parsed once, since reading
+ * its shaping tables takes several times as long as drawing a page.
+ */
+const FONTS = { regular: open('400Regular'), bold: open('700Bold') };
 const LEADING = 1.4;
 const SHRINK = 0.92;
 
 export function registerFonts(doc: Doc): void {
-  for (const [name, file] of Object.entries(FONTS))
-    doc.registerFont(name, file);
+  for (const [name, font] of Object.entries(FONTS)) {
+    // pdfkit takes a parsed font, though its published types do not say so.
+    doc.registerFont(name, font as Buffer);
+  }
 }
 
 export interface Box {

@@ -6,6 +6,7 @@ import { permitUrl } from '../../../api/endpoints/permits';
 import {
   type Action,
   Button,
+  ConfirmDialog,
   DetailScreen,
   Notice,
   shownData,
@@ -18,7 +19,11 @@ import { useLabels } from '../../../hooks/useLabels';
 import { useOnline } from '../../../hooks/useOnline';
 import type { ScreenProps } from '../../../navigation/params';
 import { drafts } from '../../../services/drafts';
-import { ISSUE_DRAFT, valuesLike } from '../issue/issueValues';
+import {
+  ISSUE_DRAFT,
+  type IssueValues,
+  valuesLike,
+} from '../issue/issueValues';
 import { EndingDialog } from './EndingDialog';
 import { PermitBody } from './PermitBody';
 import { FullScreenQr } from './PermitQr';
@@ -37,7 +42,7 @@ export function PermitDetailScreen({
   const query = usePermit(route.params.id);
   const sources = useSources().data;
   const download = useDownload();
-  const [open, setOpen] = useState<PermitAction | 'qr'>();
+  const [open, setOpen] = useState<PermitAction | 'qr' | 'draft'>();
   const close = (): void => setOpen(undefined);
   const shown = shownData(query);
 
@@ -57,7 +62,10 @@ export function PermitDetailScreen({
       permit.issuerId === user.id &&
         !permit.orderId && {
           label: t('issue.another'),
-          onPress: () => issueAnother(permit),
+          onPress: () =>
+            drafts.read<IssueValues>(ISSUE_DRAFT)?.vehicleRegNo
+              ? setOpen('draft')
+              : issueAnother(permit),
         },
       user.role === 'transporter' && {
         label: t('permits.showQr'),
@@ -115,7 +123,15 @@ export function PermitDetailScreen({
               <Button key={action.label} variant="secondary" {...action} />
             ))}
           {open === 'qr' && <FullScreenQr permit={permit} onClose={close} />}
-          {open && open !== 'qr' && (
+          <ConfirmDialog
+            visible={open === 'draft'}
+            title={t('issue.another')}
+            message={t('issue.replacesDraft')}
+            confirmLabel={t('issue.replaceDraft')}
+            onConfirm={() => issueAnother(permit)}
+            onClose={close}
+          />
+          {open && open !== 'qr' && open !== 'draft' && (
             <EndingDialog permit={permit} action={open} onClose={close} />
           )}
         </>

@@ -32,7 +32,10 @@ function IssueFormScreen({
   return (
     <FormScreen
       title={t('issue.title')}
-      form={{ ...form, restored: form.restored && !another }}
+      form={{
+        ...form,
+        restored: form.restored && !another && !values.unanswered,
+      }}
       submit={{ label: t('issue.short'), icon: 'qr-code', onPress: issue.send }}
     >
       {!!values.unanswered && !form.busy && (

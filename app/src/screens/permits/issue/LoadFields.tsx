@@ -3,6 +3,7 @@ import type { VehicleMatch } from '@mining-permits/contract/schemas/vehicles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Card,
   Column,
   Group,
   GroupRow,
@@ -96,14 +97,14 @@ export function VehicleFields({
       {(values.endsPreviousTrip ||
         (vehicle?.hasLivePermit &&
           values.unanswered !== formatPlate(vehicle.regNo))) && (
-        <Group>
+        <Card pad="md">
           <SwitchField
             control={control}
             name="endsPreviousTrip"
             label={t('issue.empty')}
             hint={t('issue.emptyHint')}
           />
-        </Group>
+        </Card>
       )}
     </Column>
   );

@@ -3,6 +3,7 @@ import { SOURCE_KIND } from '@mining-permits/contract/permitTerms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Figures,
   joinFacts,
   MineralField,
   Notice,
@@ -86,12 +87,16 @@ export function SourceFields({
           source.number,
           mineral && labels.mineral(mineral),
         ])}
-        figures={shown.map(name => ({
-          label: t(`issue.limits.${name}`),
-          value: limits[name] === undefined ? '–' : labels.tonnes(limits[name]),
-          tone: exceeded.includes(name) ? 'danger' : undefined,
-        }))}
-      />
+      >
+        <Figures
+          figures={shown.map(name => ({
+            label: t(`issue.limits.${name}`),
+            value:
+              limits[name] === undefined ? '–' : labels.tonnes(limits[name]),
+            tone: exceeded.includes(name) ? 'danger' : undefined,
+          }))}
+        />
+      </SummaryCard>
     </>
   );
 }
