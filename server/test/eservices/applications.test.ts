@@ -40,12 +40,10 @@ test("an approved desilting permission explains its vehicles' alerts", async () 
   });
   const hintsNow = async () => {
     server.clock.advance(3_600_000);
-    const { alerts } = await server
-      .as(gate.key)
-      .post('/checkpoint-events', {
-        vehicleRegNo: 'UP90T0041',
-        weightTonnes: 4,
-      });
+    const { alerts } = await server.as(gate.key).post('/checkpoint-events', {
+      vehicleRegNo: 'UP90T0041',
+      weightTonnes: 4,
+    });
     return (await officer.get(`/alerts/${alerts[0].id}`)).hints.map(
       ({ kind }) => kind
     );
