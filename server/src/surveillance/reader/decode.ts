@@ -97,7 +97,7 @@ export function decodePlate(lines: Frame[][]): Chances {
   return new Map([...fits].map(([plate, fit]) => [plate, fit / sum]));
 }
 
-export interface Guess {
+interface Guess {
   text: string;
   chance: number;
   /** Over the next likeliest plate. A close second marks a doubtful symbol. */

@@ -4,7 +4,7 @@ import { cut, type Picture } from './picture';
 import { aspectOf, resized } from './region';
 
 /** One way of showing text to the recogniser. */
-export interface Look {
+interface Look {
   /** Added at each end of a line, in line heights. */
   margin: number;
   height: number;

@@ -1,6 +1,4 @@
-export const DIGITS = '0123456789';
-export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
-export const SYMBOLS = DIGITS + LETTERS;
+export const SYMBOLS = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** One slice of a line of text, as probabilities. */
 export interface Frame {
