@@ -1,12 +1,15 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync } from 'fontkit';
+import { create } from 'fontkit';
 
 type Doc = PDFKit.PDFDocument;
 
 const open = (weight: string): unknown =>
-  openSync(
-    createRequire(import.meta.url).resolve(
-      `@expo-google-fonts/noto-sans-devanagari/${weight}/NotoSansDevanagari_${weight}.ttf`
+  create(
+    readFileSync(
+      createRequire(import.meta.url).resolve(
+        `@expo-google-fonts/noto-sans-devanagari/${weight}/NotoSansDevanagari_${weight}.ttf`
+      )
     )
   );
 
