@@ -1,13 +1,14 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { chromium } from 'playwright-core';
+import { chromium, type Browser } from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium() {
+function findChromium(): string {
   const found =
     process.env.CHROMIUM_PATH ??
-    process.env.PATH.split(delimiter)
+    (process.env.PATH ?? '')
+      .split(delimiter)
       .flatMap(folder => NAMES.map(name => join(folder, name)))
       .find(existsSync);
   if (!found) throw new Error('Put Chromium on PATH, or set CHROMIUM_PATH.');
@@ -15,7 +16,7 @@ function findChromium() {
 }
 
 /** Its camera shows `cameraFeed`, which it reads whenever a page opens it. */
-export const launchChromium = (cameraFeed?) =>
+export const launchChromium = (cameraFeed?: string): Promise<Browser> =>
   chromium.launch({
     executablePath: findChromium(),
     args: [
