@@ -16,9 +16,13 @@ test('tabs and pushed screens have URLs, which Back and reload follow', async ()
   await page.shot('more');
   await page.tap('Profile and settings');
   await expect.poll(pathOf(page)).toBe('/profile');
+  await page.sees('Change password');
   await page.goBack();
+  await page.seesNo('Change password');
   await expect.poll(pathOf(page)).toBe('/more');
   await page.goForward();
+  await page.sees('Change password');
+  await expect.poll(pathOf(page)).toBe('/profile');
   await page.reload();
   await page.sees('Change password');
   await page.press('Back');

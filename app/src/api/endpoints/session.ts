@@ -7,16 +7,9 @@ import type {
   SetUp,
   User,
 } from '@mining-permits/contract/schemas/accounts';
-import type { Role } from '@mining-permits/contract/roles';
+import type { DemoAccount } from '@mining-permits/contract/schemas/demo';
 import type { Health, Home } from '@mining-permits/contract/schemas/status';
 import { api } from '../client';
-
-export interface DemoAccount {
-  id: string;
-  role: Role | null;
-  label: string;
-  description: string;
-}
 
 export const sessionApi = {
   health: () => api.get<Health>('/health'),

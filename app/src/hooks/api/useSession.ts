@@ -1,8 +1,9 @@
 import type { Session, User } from '@mining-permits/contract/schemas/accounts';
+import type { DemoAccount } from '@mining-permits/contract/schemas/demo';
 import type { Health } from '@mining-permits/contract/schemas/status';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { type DemoAccount, sessionApi } from '../../api/endpoints/session';
+import { sessionApi } from '../../api/endpoints/session';
 import {
   forgetSession,
   startSession,
