@@ -66,3 +66,10 @@ it('asks which way round a date is when the file does not show', () => {
   );
   expect(() => readEventFile(file)).toThrow('--date-order');
 });
+
+it.each([
+  'plate,weight\nUP32AB0041,20\nGrand total,20\n',
+  'plate,time,weight\nUP32AB0041,2027-01-31 14:05,20\n1 truck,,20\n',
+])('does not take the last row of %j for a truck', text => {
+  expect(() => readEventFile(Buffer.from(text))).toThrow('line 3');
+});
