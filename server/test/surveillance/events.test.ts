@@ -237,6 +237,27 @@ describe('correcting a plate', () => {
   const correct = (event, vehicleRegNo) =>
     cast.officer.post(`/checkpoint-events/${event.id}/plate`, { vehicleRegNo });
 
+  it('is left to the directorate once the alert is escalated', async () => {
+    const { vehicleRegNo } = await cast.issue();
+    const event = await cast.gate.send(cast.stray());
+    const alert = `/alerts/${event.alerts[0].id}`;
+    await cast.officer.post(`${alert}/escalate`);
+    for (const plate of [vehicleRegNo, cast.stray()]) {
+      await expect(correct(event, plate)).rejects.toThrow(
+        'alert_for_directorate'
+      );
+    }
+    expect(await cast.officer.get(alert)).toMatchObject({
+      state: 'escalated',
+      vehicleRegNo: event.vehicleRegNo,
+      actions: [],
+    });
+    await server.people.admin.post(`/checkpoint-events/${event.id}/plate`, {
+      vehicleRegNo,
+    });
+    expect((await cast.officer.get(alert)).state).toBe('resolved');
+  });
+
   it('withdraws what no longer holds, raises what now does, and keeps the first reading', async () => {
     const permit = await cast.issue();
     const event = await cast.gate.send(cast.stray(), { weightTonnes: 30 });

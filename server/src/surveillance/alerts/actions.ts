@@ -28,6 +28,10 @@ export const MOVES = {
 } as const;
 export type Move = keyof typeof MOVES;
 
+/** Only the directorate may close or alter an escalated alert. */
+export const isBeyond = (officer: Actor, state: AlertState): boolean =>
+  state === 'escalated' && !hasRole(officer, DIRECTORATE);
+
 /** Why the officer cannot make this move from that state, if there is a reason. */
 export function objectionTo(
   move: Move,
@@ -37,7 +41,7 @@ export function objectionTo(
   if (state === 'resolved') return 'alert_resolved';
   if (state === 'escalated') {
     if (move !== 'resolve') return 'alert_escalated';
-    return hasRole(officer, DIRECTORATE) ? undefined : 'alert_for_directorate';
+    return isBeyond(officer, state) ? 'alert_for_directorate' : undefined;
   }
   return state === MOVES[move] ? 'alert_acknowledged' : undefined;
 }

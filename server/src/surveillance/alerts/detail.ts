@@ -10,7 +10,13 @@ import type { Context } from '../../services';
 import { vehicleWithPlate } from '../../vehicles/queries';
 import { remark } from '../../words';
 import { getEvent } from '../events/queries';
-import { MOVES, objectionTo, visibleAlert, type Move } from './actions';
+import {
+  isBeyond,
+  MOVES,
+  objectionTo,
+  visibleAlert,
+  type Move,
+} from './actions';
 import { presentAlert, type AlertView } from './present';
 
 async function timelineOf(
@@ -81,7 +87,7 @@ export async function alertDetail(
   const actions: AlertAction[] = (Object.keys(MOVES) as Move[]).filter(
     move => !objectionTo(move, alert.state, actor)
   );
-  actions.push('correct_plate');
+  if (!isBeyond(actor, alert.state)) actions.push('correct_plate');
   if (vehicle && !vehicle.blocked) actions.push('block_vehicle');
   return {
     ...presentAlert(view, language),

@@ -3,6 +3,7 @@ import { plateKey } from '@mining-permits/contract/plates';
 import type { CheckpointEvent } from '@mining-permits/contract/schemas/events';
 import { HOUR_MS } from '@mining-permits/contract/time';
 import { and, between, eq, inArray, isNotNull, ne } from 'drizzle-orm';
+import { users } from '../../db/tables/accounts';
 import { permits } from '../../db/tables/permits';
 import {
   alerts,
@@ -12,7 +13,7 @@ import {
 import { Refusal } from '../../refusal';
 import type { Context } from '../../services';
 import { say } from '../../words';
-import { addStep } from '../alerts/actions';
+import { addStep, isBeyond } from '../alerts/actions';
 import { announce } from '../alerts/news';
 import type { AlertRow } from '../alerts/present';
 import type { EventRow } from './arrival';
@@ -23,11 +24,21 @@ import { judgeAgain, lockForPlate, type Bench } from './replate';
 
 type Desk = Context & Bench & { plate: string };
 
-const change = (
-  { db }: Desk,
-  { id }: AlertRow,
+/** A correction must not be a way round an escalation. */
+async function change(
+  { db, actor }: Desk,
+  alert: AlertRow,
   values: Partial<AlertRow>
-): Promise<unknown> => db.update(alerts).set(values).where(eq(alerts.id, id));
+): Promise<void> {
+  if (isBeyond(actor, alert.state)) {
+    const [by] = await db
+      .select({ name: users.name })
+      .from(users)
+      .where(eq(users.id, alert.officerId!));
+    throw new Refusal('alert_for_directorate', by);
+  }
+  await db.update(alerts).set(values).where(eq(alerts.id, alert.id));
+}
 
 /** Frees the alert's scope, and resolves it if nobody has. */
 async function withdraw(desk: Desk, alert: AlertRow): Promise<void> {
