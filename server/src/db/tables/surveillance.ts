@@ -123,14 +123,16 @@ export const alerts = pgTable(
   },
   ({ state, kind, hinted, createdAt, id, district, ...table }) => [
     // Any filter is a few runs of one of these two, each already in order.
-    index('alerts_queue').on(state, kind, hinted, createdAt, id),
+    // They end in the plate, so that a search need not visit the rows.
+    index('alerts_queue').on(state, kind, hinted, createdAt, id, table.regNo),
     index('alerts_district_queue').on(
       district,
       state,
       kind,
       hinted,
       createdAt,
-      id
+      id,
+      table.regNo
     ),
     uniqueIndex('alerts_once').on(table.regNo, kind, table.scope),
     index().on(table.eventId),

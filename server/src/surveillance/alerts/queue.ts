@@ -22,7 +22,7 @@ import { RULES } from '../rules/index';
 // cost does not depend on how many alerts there are.
 
 /** A plate search with fewer hits than this is answered from those hits alone. */
-const FEW_HITS = 2000;
+const FEW_HITS = 500;
 
 /** The queue's order: severity, then unhinted first. Within a tier, newest. */
 const TIERS = SEVERITIES.flatMap(severity =>
@@ -116,11 +116,10 @@ export async function queuePlaces(
         statesOf(filters),
         kinds,
         run => sql`
-        select id, kind, created_at as at,
-          (select reg_no from ${alerts} where id = top.id) as "regNo"
+        select id, kind, created_at as at, reg_no as "regNo"
         from (
           select run.*, cell.kind from cell, lateral (
-            select id, created_at from ${run} and hinted = ${hinted} ${beyond} ${newest}
+            select id, created_at, reg_no from ${run} and hinted = ${hinted} ${beyond} ${newest}
           ) as run ${newest}
         ) as top ${newest}`
       )
