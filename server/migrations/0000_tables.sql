@@ -477,8 +477,8 @@ CREATE UNIQUE INDEX "site_terms_proposed" ON "site_terms" USING btree ("site_id"
 CREATE INDEX "sites_owner_id_index" ON "sites" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sites_number" ON "sites" USING btree ("kind","number_key");--> statement-breakpoint
 CREATE INDEX "stock_entries_owner_id_kind_seq_index" ON "stock_entries" USING btree ("owner_id","kind","seq") WHERE "stock_entries"."kind" <> 'dispatch';--> statement-breakpoint
-CREATE INDEX "alerts_queue" ON "alerts" USING btree ("state","kind","hinted","created_at","id");--> statement-breakpoint
-CREATE INDEX "alerts_district_queue" ON "alerts" USING btree ("district","state","kind","hinted","created_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_queue" ON "alerts" USING btree ("state","kind","hinted","created_at","id","reg_no");--> statement-breakpoint
+CREATE INDEX "alerts_district_queue" ON "alerts" USING btree ("district","state","kind","hinted","created_at","id","reg_no");--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_once" ON "alerts" USING btree ("reg_no","kind","scope");--> statement-breakpoint
 CREATE INDEX "alerts_event_id_index" ON "alerts" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "alerts_created_at_index" ON "alerts" USING btree ("created_at");--> statement-breakpoint
