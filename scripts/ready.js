@@ -32,6 +32,6 @@ if (process.argv.includes('build')) {
   refresh(
     ['dist/cli.js', 'dist/web/index.html'],
     ['package-lock.json', ...SOURCES.flatMap(filesIn)],
-    'npm run build'
+    'node scripts/build.js'
   );
 }
