@@ -3,7 +3,16 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Column, joinFacts, Notice, Row } from '../../components';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Button,
+  Column,
+  IconTile,
+  joinFacts,
+  Row,
+  Text,
+  Touchable,
+} from '../../components';
 import {
   KIND_ICONS,
   SEVERITY_TONES,
@@ -13,9 +22,11 @@ import { useLiveAlerts } from '../../hooks/useLiveAlerts';
 import { tabRoute } from '../../navigation/tabs';
 import { haptics } from '../../services/haptics';
 import type { PushedAlert } from '../../services/push/pushChannel';
-import { sizes, space } from '../../theme';
+import { colors, radii, sizes, space, tones } from '../../theme';
 
 const SHOWN_MS = 8_000;
+/** Above the tab bar and any pinned button, it hides only what can scroll. */
+const CLEARANCE = 2 * sizes.bar + space.xl;
 
 interface News {
   /** The one that is named: the latest of the most severe. */
@@ -32,12 +43,13 @@ export function AlertBanner(): ReactElement {
   const { t } = useTranslation();
   const labels = useLabels();
   const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
   const [news, setNews] = useState<News>();
   const dismiss = (): void => setNews(undefined);
 
   useLiveAlerts((alerts, test) =>
     setNews(shown => {
-      const before = shown?.test === test && !test ? shown : undefined;
+      const before = test || shown?.test ? undefined : shown;
       const lead = (before ? [before.lead, ...alerts] : alerts).reduce(graver);
       return { lead, count: (before?.count ?? 0) + alerts.length, test };
     })
@@ -69,23 +81,43 @@ export function AlertBanner(): ReactElement {
         });
 
   return (
-    <View role="status" aria-live="polite" style={styles.overlay}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.overlay, { bottom: bottom + CLEARANCE }]}
+    >
       {news && (
-        <Row>
-          <Column grow>
-            <Notice
-              tone={SEVERITY_TONES[news.lead.severity]}
+        <Row
+          gap="none"
+          style={[
+            styles.bar,
+            {
+              borderColor:
+                colors[tones[SEVERITY_TONES[news.lead.severity]].mark],
+            },
+          ]}
+        >
+          <Touchable
+            onPress={news.test ? dismiss : () => open(news)}
+            style={styles.news}
+          >
+            <IconTile
               icon={KIND_ICONS[news.lead.kind]}
-              title={titleOf(news)}
-              message={joinFacts([
-                formatPlate(news.lead.vehicleRegNo),
-                news.lead.checkpointName,
-              ])}
-              onPress={news.test ? dismiss : () => open(news)}
+              tone={SEVERITY_TONES[news.lead.severity]}
             />
-          </Column>
+            <Column gap="none" grow>
+              <Text variant="calloutStrong">{titleOf(news)}</Text>
+              <Text variant="footnote" numberOfLines={1}>
+                {joinFacts([
+                  formatPlate(news.lead.vehicleRegNo),
+                  news.lead.checkpointName,
+                ])}
+              </Text>
+            </Column>
+          </Touchable>
           <Button
             iconOnly
+            variant="quiet"
             icon="close"
             label={t('alerts.banner.dismiss')}
             onPress={dismiss}
@@ -99,11 +131,23 @@ export function AlertBanner(): ReactElement {
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    top: sizes.bar,
     width: '100%',
     maxWidth: sizes.readable,
     alignSelf: 'center',
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.sm,
     pointerEvents: 'box-none',
+  },
+  bar: {
+    borderRadius: radii.bar,
+    borderWidth: sizes.rule,
+    backgroundColor: colors.raised,
+    boxShadow: `0 0 ${space.lg}px ${colors.ink}`,
+  },
+  news: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
   },
 });

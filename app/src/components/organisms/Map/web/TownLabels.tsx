@@ -23,10 +23,10 @@ function legibleTowns(map: LibreMap): Town[] {
   return allTowns().filter(town => {
     const at = map.project(town);
     const clearOfEdges =
-      at.x > CLEAR_WIDTH / 3 &&
+      at.x > FIT_PADDING.left &&
       at.x < clientWidth - FIT_PADDING.right &&
       at.y > 0 &&
-      at.y < clientHeight - CLEAR_HEIGHT;
+      at.y < clientHeight - sizes.control;
     if (!clearOfEdges) return false;
     const crowded = taken.some(
       ({ x, y }) =>
