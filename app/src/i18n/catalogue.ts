@@ -6,6 +6,9 @@ import { form } from './form';
 import { frame } from './frame';
 import { gate } from './gate';
 import { gates } from './gates';
+import { sites } from './sites';
+import { users } from './users';
+import { vehicles } from './vehicles';
 import { watchList } from './watchList';
 import { issue } from './issue';
 import { permits } from './permits';
@@ -22,6 +25,9 @@ export const catalogue = {
   frame,
   gate,
   gates,
+  sites,
+  users,
+  vehicles,
   watchList,
   issue,
   permits,

@@ -6,7 +6,6 @@ import { market } from './areas/market';
 import { permits } from './areas/permits';
 import { reports } from './areas/reports';
 import { services } from './areas/services';
-import { sites } from './areas/sites';
 import { stock } from './areas/stock';
 import { surveillance } from './areas/surveillance';
 
@@ -17,7 +16,6 @@ const AREAS: Area[] = [
   surveillance,
   market,
   services,
-  sites,
   accounts,
   reports,
   frame,

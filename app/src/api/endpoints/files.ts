@@ -10,15 +10,21 @@ const timeout = 2 * MINUTE_MS;
 /** Takes a route such as `/stock`, or a `fileUrl`, which starts with /api. */
 const routeOf = (url: string): string => url.replace(/^\/api(?=\/)/, '');
 
-/** Posts a file as the `file` part of a multipart body. */
+function textForm(text: string): FormData {
+  const form = new FormData();
+  form.append('file', text);
+  return form;
+}
+
+/** Posts a file, or text that stands for one, as the `file` part of a multipart body. */
 export const postFile = async <Answer>(
   url: string,
-  file: LocalFile
+  file: LocalFile | string
 ): Promise<Answer> =>
   api.request<Answer>({
     url,
     method: 'POST',
-    data: await fileForm(file),
+    data: typeof file === 'string' ? textForm(file) : await fileForm(file),
     // Without it, React Native's axios would send the body as a URL form.
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout,

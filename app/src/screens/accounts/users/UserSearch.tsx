@@ -1,0 +1,48 @@
+import type {
+  User,
+  UserQuery,
+} from '@mining-permits/contract/schemas/accounts';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen, SearchField } from '../../../components';
+import { useUsers } from '../../../hooks/api/useUsers';
+import { useDebounced } from '../../../hooks/useDebounced';
+import { UserCard } from './UserCard';
+
+interface UserSearchProps {
+  title: string;
+  query: UserQuery;
+  filters?: ReactNode;
+  onPick: (user: User) => void;
+  children?: ReactNode;
+}
+
+export function UserSearch({
+  query,
+  filters,
+  onPick,
+  ...screen
+}: UserSearchProps): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim());
+  return (
+    <ListScreen
+      {...screen}
+      list={useUsers({ ...query, q })}
+      renderItem={user => <UserCard user={user} onPress={() => onPick(user)} />}
+      above={
+        <>
+          <SearchField
+            label={t('users.search')}
+            value={typed}
+            onChangeText={setTyped}
+            maxLength={60}
+          />
+          {filters}
+        </>
+      }
+      empty={{ icon: 'search', message: t('common.noMatches') }}
+    />
+  );
+}
