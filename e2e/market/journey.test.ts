@@ -80,6 +80,7 @@ test('an order goes from offer through payment, job, permit and gate to delivery
   };
   await confirmLoad();
   await buyer.sees(/^Dispatched$/);
+  await buyer.seesNo('Delivery confirmed');
   await buyer.shot('order');
   await buyer.expectAccessible();
   await confirmLoad();
