@@ -35,11 +35,26 @@ const encode = (key: KeyPart[]): string =>
       .join(SEPARATOR)
   ).toString('base64url');
 
-function beyond<Row>(cursor: string, { by, ascending }: Keyset<Row>): SQL {
+/** The rows after a cursor that `pageFrom` gave. */
+export function beyond(
+  cursor: string,
+  by: SQLWrapper[],
+  ascending?: boolean
+): SQL {
   const key = Buffer.from(cursor, 'base64url').toString().split(SEPARATOR);
   if (key.length !== by.length) throw new Refusal('bad_cursor');
   return ascending ? sql`${by} > ${key}` : sql`${by} < ${key}`;
 }
+
+/** Takes one row more than `limit`, if there is one, to tell that a page follows. */
+export const pageFrom = <Row>(
+  rows: Row[],
+  limit: number,
+  keyOf: Keyset<Row>['keyOf']
+): Page<Row> => ({
+  items: rows.slice(0, limit),
+  nextCursor: rows.length > limit ? encode(keyOf(rows[limit - 1]!)) : null,
+});
 
 /** One page of `query.$dynamic()`, newest first unless `ascending`. */
 export async function pageOf<Query extends PgSelect>(
@@ -48,15 +63,15 @@ export async function pageOf<Query extends PgSelect>(
   { limit = DEFAULT_PAGE_SIZE, cursor }: Paging
 ): Promise<Page<Awaited<Query>[number]>> {
   const rows = await query
-    .where(and(keyset.where, cursor ? beyond(cursor, keyset) : undefined))
+    .where(
+      and(
+        keyset.where,
+        cursor ? beyond(cursor, keyset.by, keyset.ascending) : undefined
+      )
+    )
     .orderBy(...keyset.by.map(part => (keyset.ascending ? asc : desc)(part)))
     .limit(limit + 1);
-  const items = rows.slice(0, limit);
-  return {
-    items,
-    nextCursor:
-      rows.length > limit ? encode(keyset.keyOf(items.at(-1)!)) : null,
-  };
+  return pageFrom(rows, limit, keyset.keyOf);
 }
 
 export const mapPage = <Row, Item>(
