@@ -1,6 +1,8 @@
+const { createHash } = require('node:crypto');
 const { copyFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const compileForms = require('./compileForms');
 
 const config = getDefaultConfig(__dirname);
 
@@ -12,5 +14,8 @@ copyFileSync(
   require.resolve('maplibre-gl/dist/maplibre-gl-csp-worker.js'),
   join(__dirname, 'public', 'map-worker.js')
 );
+
+// Metro cannot see that the forms' validators depend on the contract's schemas.
+config.cacheVersion = createHash('sha1').update(compileForms()).digest('hex');
 
 module.exports = config;

@@ -4,6 +4,8 @@ import { common } from './common';
 import { device } from './device';
 import { form } from './form';
 import { frame } from './frame';
+import { reports } from './reports';
+import { services } from './services';
 import { gate } from './gate';
 import { gates } from './gates';
 import { sites } from './sites';
@@ -23,6 +25,8 @@ export const catalogue = {
   device,
   form,
   frame,
+  reports,
+  services,
   gate,
   gates,
   sites,

@@ -67,6 +67,8 @@ export const sizes = {
   touch: 44,
   control: 48,
   bar: 56,
+  chart: 140,
+  axis: 64,
   qr: 228,
   /** Content is no wider than this, unless a screen asks to be `wide`. */
   readable: 640,

@@ -28,8 +28,8 @@ export const eserviceRefusals = {
   },
   not_a_plate: {
     status: 400,
-    en: '“{{typed}}” is not a number plate. Put commas between plates.',
-    hi: '“{{typed}}” गाड़ी नंबर नहीं है। नंबरों के बीच अल्पविराम लगाएँ।',
+    en: '“{{typed}}” is not a number plate',
+    hi: '“{{typed}}” गाड़ी नंबर नहीं है',
   },
   nothing_to_renew: {
     status: 400,

@@ -73,6 +73,14 @@ const INVARIANTS: Record<string, SQL> = {
     ) as used using (series)
     where s.last is distinct from issued or s.last is distinct from highest`,
 
+  "The reports' daily totals differ from the permits": sql`
+    select day || ' ' || district || ' ' || mineral from permit_days d full join (
+      select (issued_at at time zone interval '5:30')::date as day, district, mineral,
+        sum(case when cancelled_at < up_to then 0 else qty_kg end) as kg
+      from permits, report_progress where issued_at < up_to group by 1, 2, 3
+    ) as issued using (day, district, mineral)
+    where d.kg is distinct from issued.kg`,
+
   "An order's tonnes differ from its permits": sql`
     select o.id from orders o left join (
       select order_id, sum(qty_kg) as kg from permits

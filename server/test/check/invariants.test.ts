@@ -47,6 +47,10 @@ it.each([
     'update permits set delivered_kg = 20000 where delivered_kg > 0',
     'ledger entries do not match',
   ],
+  [
+    "insert into report_progress values (true, '2999-01-01')",
+    'daily totals differ',
+  ],
   ['delete from lease_years', 'yearly total differs'],
   [
     'update site_terms set annual_cap_kg = 59999 where annual_cap_kg > 0',

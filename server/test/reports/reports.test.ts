@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, indianDay } from '@mining-permits/contract/time';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { auditStore } from '../../src/check/invariants';
 import { alerts } from '../../src/db/tables/surveillance';
 import { permits } from '../../src/db/tables/permits';
 import { rollUp } from '../../src/reports/rollUp';
@@ -159,6 +160,7 @@ test('the figures equal a direct sum, whenever the roll-up runs', async () => {
       district: 'Kanpur Nagar',
     });
   }
+  expect(await auditStore(server.services())).toEqual([]);
   const period = { from: '2026-12-01', to: '2027-01-31' };
   expect(
     (await admin.get('/reports/permits', period)).total.cancelled

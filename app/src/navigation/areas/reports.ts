@@ -1,3 +1,29 @@
-import type { Area } from '../area';
+import { DIRECTORATE } from '@mining-permits/contract/roles';
+import { type Area, lazyParts, type Shortcut } from '../area';
 
-export const reports: Area = { screens: {} };
+declare module '../params' {
+  interface ScreenParams {
+    Reports: undefined;
+  }
+}
+
+const part = lazyParts(() => import('../../screens/reports'));
+
+const shortcut: Shortcut = {
+  roles: DIRECTORATE,
+  label: 'reports.title',
+  icon: 'bar-chart-outline',
+  to: { name: 'Reports' },
+};
+
+export const reports: Area = {
+  screens: {
+    Reports: {
+      path: 'more/reports',
+      roles: DIRECTORATE,
+      component: part('ReportsScreen'),
+    },
+  },
+  tiles: [shortcut],
+  more: [shortcut],
+};

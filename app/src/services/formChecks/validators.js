@@ -1,0 +1,2 @@
+// @codegen
+module.exports = require('../../../compileForms');
