@@ -78,14 +78,21 @@ export function profileRoutes(api: Api, services: Services): void {
       const { currentPassword, newPassword } = request.body;
       const passwordHash = await hashPassword(newPassword, 'newPassword');
       const user = await visibleUser(request.context());
-      await limitGuesses(services, `password ${user.mobile}`, async () => {
-        if (!(await passwordMatches(user.passwordHash, currentPassword))) {
-          throw new Refusal('wrong_password', { field: 'currentPassword' });
-        }
-      });
-      return request.write('audit.password_changed', async ({ db, actor }) => {
-        await setPassword(db, actor.id, passwordHash, actor.sessionId);
-        return {};
+      return limitGuesses(services, `password ${user.mobile}`, async () => {
+        const matches = await passwordMatches(
+          user.passwordHash,
+          currentPassword
+        );
+        return request.write(
+          'audit.password_changed',
+          async ({ db, actor }) => {
+            // Refused only here, as a retry holds the password that it replaced.
+            if (!matches)
+              throw new Refusal('wrong_password', { field: 'currentPassword' });
+            await setPassword(db, actor.id, passwordHash, actor.sessionId);
+            return {};
+          }
+        );
       });
     }
   );

@@ -4,6 +4,7 @@ import { newId } from '../db/columns';
 import { files } from '../db/tables/files';
 import type { Area } from '../http/api';
 import { digestOf, uploadedFile } from '../http/multipart';
+import { Refusal } from '../refusal';
 import { documentType } from './contentType';
 import { diskShelf } from './disk';
 import { checkUploadQuota, fileUrlOf, visibleFileType } from './records';
@@ -28,19 +29,25 @@ export const filesArea: Area = {
         await checkUploadQuota(request.context());
         const id = newId();
         await shelf.save(id, bytes);
-        const upload = await request.write(
-          'audit.file_uploaded',
-          async ({ db, actor, now }) => {
-            await db.insert(files).values({
-              id,
-              contentType,
-              uploaderId: actor.id,
-              createdAt: now,
-            });
-            return { fileUrl: fileUrlOf(id), contentType };
-          },
-          { subjectId: id, digest: digestOf(bytes) }
-        );
+        const upload = await request
+          .write(
+            'audit.file_uploaded',
+            async ({ db, actor, now }) => {
+              await db.insert(files).values({
+                id,
+                contentType,
+                uploaderId: actor.id,
+                createdAt: now,
+              });
+              return { fileUrl: fileUrlOf(id), contentType };
+            },
+            { subjectId: id, digest: digestOf(bytes) }
+          )
+          .catch(async (error: unknown) => {
+            // After any other failure the record may have been committed.
+            if (error instanceof Refusal) await shelf.remove(id);
+            throw error;
+          });
         // A retry was answered with the first try's file.
         if (upload.fileUrl !== fileUrlOf(id)) await shelf.remove(id);
         return upload;

@@ -55,10 +55,14 @@ export function ticketOf(
       limit: MAX_KEY_LENGTH,
     });
   }
-  return ticketFor(request.callerId, key, `${request.url} ${digest}`);
+  // Before sign-in, only the mobile number tells callers apart.
+  const { mobile = '' } = (request.body ?? {}) as { mobile?: string };
+  return ticketFor(request.callerId || mobile, key, `${request.url} ${digest}`);
 }
 
-function noteOf({ body }: FastifyRequest): string | undefined {
+function noteOf({ body, routeOptions }: FastifyRequest): string | undefined {
+  // Without a schema, nothing has limited the text.
+  if (!routeOptions.schema?.body) return undefined;
   const { reason, note, remarks } = (body ?? {}) as Record<string, unknown>;
   return [reason, note, remarks].find(text => typeof text === 'string');
 }

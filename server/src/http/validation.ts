@@ -83,21 +83,26 @@ function refusalFor(error: ErrorObject): Refusal {
   }
 }
 
+interface Shape {
+  type?: string | string[];
+  properties?: Record<string, Shape>;
+  items?: Shape;
+}
+
 /** Scripts and devices send null or "" for an optional field that they lack. */
-function dropBlanks(schema: TSchema): (input: unknown) => void {
-  const { properties = {} } = schema as {
-    properties?: Record<string, { type?: string | string[] }>;
-  };
-  const keys = Object.keys(properties).filter(
-    key => !properties[key]?.type?.includes('null')
-  );
-  return input => {
-    if (typeof input !== 'object' || input === null) return;
-    const fields = input as Record<string, unknown>;
-    for (const key of keys) {
-      if (fields[key] === null || fields[key] === '') fields[key] = undefined;
-    }
-  };
+function dropBlanks({ properties = {}, items }: Shape, input: unknown): void {
+  if (typeof input !== 'object' || input === null) return;
+  if (Array.isArray(input)) {
+    if (items) for (const item of input) dropBlanks(items, item);
+    return;
+  }
+  const fields = input as Record<string, unknown>;
+  for (const key in properties) {
+    const shape = properties[key]!;
+    if (fields[key] !== null && fields[key] !== '')
+      dropBlanks(shape, fields[key]);
+    else if (!shape.type?.includes('null')) fields[key] = undefined;
+  }
 }
 
 /** Tidies input in place and gives it back, or gives the first fault. */
@@ -105,10 +110,9 @@ export function checker<Schema extends TSchema>(
   schema: Schema,
   ajv = forBodies
 ): (input: unknown) => Static<Schema> | Refusal {
-  const tidy = dropBlanks(schema);
   const validate = ajv.compile(schema);
   return input => {
-    tidy(input);
+    dropBlanks(schema as Shape, input);
     return validate(input)
       ? (input as Static<Schema>)
       : refusalFor(validate.errors![0]!);
