@@ -32,6 +32,12 @@ export const plateKey = (typed: string): string | null =>
 export const readingKey = (reading: string): string =>
   plateKey(reading) ?? squeeze(reading);
 
+/** Part of a plate with the zeros that its key has: "AB 41" is "AB0041". */
+export const paddedPart = (typed: string): string =>
+  squeeze(typed)
+    .replace(/^([A-Z]{2})(\d[A-Z])/, (_, state, rest) => `${state}0${rest}`)
+    .replace(/(?<=[A-Z])[1-9]\d*$/, number => pad(number, 4));
+
 /** As painted on the truck: "UP 32 AB 0041". */
 export const formatPlate = (key: string): string =>
   groupsOf(key)?.join(' ') ?? key;

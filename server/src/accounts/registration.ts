@@ -4,7 +4,7 @@ import type {
   RoleRegistration,
   User,
 } from '@mining-permits/contract/schemas/accounts';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { roleDocuments } from '../db/tables/accounts';
 import { sites } from '../db/tables/sites';
 import { vehicles } from '../db/tables/vehicles';
@@ -74,7 +74,12 @@ export async function registerRole(
   }
   await db.delete(roleDocuments).where(eq(roleDocuments.userId, id));
   await db.delete(sites).where(eq(sites.ownerId, id));
-  await db.delete(vehicles).where(eq(vehicles.transporterId, id));
+  // Registering again must not lift an officer's block.
+  await db
+    .delete(vehicles)
+    .where(and(eq(vehicles.transporterId, id), isNull(vehicles.blockReason)));
+  // While the refusal stands, so that a blocked plate can be taken again.
+  const own = await addHolding(context, input);
 
   const status = hasRole(input, PUBLIC_ROLES) ? 'active' : 'pending';
   const registered = await updateUser(db, id, {
@@ -84,7 +89,6 @@ export async function registerRole(
     status,
     statusReason: null,
   });
-  const own = await addHolding(context, input);
   const papers =
     !own || documents.some(({ kind }) => kind === own.kind)
       ? documents

@@ -25,13 +25,12 @@ type Asked = Partial<Terms>;
 
 const NUMBER_FIELD = { lease: 'leaseNo', stockyard: 'licenceNo' };
 
-/** Separators are kept as one kind, since 1/23 and 12/3 are different leases. */
+/** A separator counts only between digits: 1/23 and 12/3 are different leases. */
 const numberKeyOf = (number: string): string =>
   plainText(number)
     .toUpperCase()
-    .split(/[^\p{L}\p{M}\p{N}]+/u)
-    .filter(Boolean)
-    .join('/');
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, '/')
+    .replace(/(?<!\d)\/|\/(?!\d)/g, '');
 
 function leaseTerms({
   boundary: sent,
@@ -70,14 +69,16 @@ async function propose(
   asked: Asked,
   base?: Terms
 ): Promise<void> {
-  const { db, now } = context;
+  const { db, actor, now } = context;
   const stated = Object.fromEntries(
     Object.entries(asked).filter(([, value]) => value !== undefined)
   );
-  await attachFiles(context, [asked.fileUrl], {
-    recordId: site.id,
-    district: site.district,
-  });
+  // The officers of the owner's district see the site too.
+  for (const { id, district } of [site, actor])
+    await attachFiles(context, [asked.fileUrl], {
+      recordId: id,
+      district: district!,
+    });
   await db
     .delete(siteTerms)
     .where(and(eq(siteTerms.siteId, site.id), isNull(siteTerms.approvedAt)));

@@ -1,6 +1,11 @@
 import type { Mineral } from '@mining-permits/contract/enums';
 import { toKg } from '@mining-permits/contract/quantities';
-import { DIRECTORATE, hasRole, SELLERS } from '@mining-permits/contract/roles';
+import {
+  BUYERS,
+  DIRECTORATE,
+  hasRole,
+  SELLERS,
+} from '@mining-permits/contract/roles';
 import type {
   NewStockEntry,
   StockEntry,
@@ -74,7 +79,9 @@ export async function recordEntry(
   }
   if (permitId) return confirmPermit(context, permitId, input);
 
-  if (!hasRole(owner, SELLERS)) throw new Refusal('owner_holds_no_stock');
+  // A buyer's stock comes only by permit, but may need correcting too.
+  const holders = kind === 'adjustment' ? [...SELLERS, ...BUYERS] : SELLERS;
+  if (!hasRole(owner, holders)) throw new Refusal('owner_holds_no_stock');
   if (kind === 'receipt' && !(await mines(context, mineral))) {
     throw new Refusal('receipt_needs_permit', { field: 'mineral' });
   }

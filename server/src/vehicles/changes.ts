@@ -30,9 +30,10 @@ export async function addVehicle(
     .select()
     .from(users)
     .where(and(eq(users.id, vehicles.transporterId), whereRefused));
-  await db
+  const [released] = await db
     .delete(vehicles)
-    .where(and(eq(vehicles.regNo, regNo), exists(refusedOwner)));
+    .where(and(eq(vehicles.regNo, regNo), exists(refusedOwner)))
+    .returning();
   const [added] = await db
     .insert(vehicles)
     .values({
@@ -42,6 +43,7 @@ export async function addVehicle(
       capacityKg: toKg(input.capacityTonnes),
       tareKg: input.tareTonnes && toKg(input.tareTonnes),
       fileUrl: input.fileUrl,
+      blockReason: released?.blockReason,
       createdAt: now,
     })
     .onConflictDoNothing()

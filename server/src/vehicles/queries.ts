@@ -1,4 +1,4 @@
-import { plateKey } from '@mining-permits/contract/plates';
+import { paddedPart, plateKey } from '@mining-permits/contract/plates';
 import { toTonnes } from '@mining-permits/contract/quantities';
 import { hasRole, OFFICERS } from '@mining-permits/contract/roles';
 import type { Page } from '@mining-permits/contract/schemas/common';
@@ -31,7 +31,7 @@ import type { Context } from '../services';
 
 const MATCHES_SHOWN = 8;
 
-/** Any part of a plate's key, or a whole plate in any spelling. */
+/** Any part of a plate, with or without its zeros, or a whole plate in any spelling. */
 export function wherePlateHas(
   typed: string,
   column: SQLWrapper = vehicles.regNo
@@ -39,7 +39,9 @@ export function wherePlateHas(
   const part = squeeze(typed);
   return part
     ? or(
-        like(sql`${column}`, `%${part}%`),
+        ...[...new Set([part, paddedPart(typed)])].map(spelling =>
+          like(sql`${column}`, `%${spelling}%`)
+        ),
         eq(sql`${column}`, plateKey(typed) ?? part)
       )
     : sql`false`;

@@ -1,3 +1,4 @@
+import { looksSwapped } from '@mining-permits/contract/coordinates';
 import {
   MAX_VALIDITY_HOURS,
   MIN_VALIDITY_HOURS,
@@ -10,6 +11,7 @@ import { hasRole, RECEIVERS } from '@mining-permits/contract/roles';
 import type { NewPermit } from '@mining-permits/contract/schemas/permits';
 import { HOUR_MS, indianDay, indianYear } from '@mining-permits/contract/time';
 import { Refusal } from '../../refusal';
+import { checkInIndia } from '../../sites/boundary/check';
 import { isLive } from '../state';
 import type { IssueFacts, IssueRequest, LastTrip } from './facts';
 
@@ -55,6 +57,10 @@ export function checkTerms(input: NewPermit): void {
       min,
       max,
     });
+  }
+  for (const field of ['destPoint', 'loadingPoint'] as const) {
+    const point = input[field];
+    if (point && looksSwapped(point)) checkInIndia(point, field);
   }
   if (input.type !== 'ISTP' && (input.otherState ?? input.otherPassNo)) {
     throw new Refusal('other_state_needs_istp', { field: 'otherState' });
