@@ -464,13 +464,13 @@ CREATE INDEX "refunds_due_at_index" ON "refunds" USING btree ("due_at") WHERE "r
 CREATE INDEX "permit_checks_permit_id_seq_index" ON "permit_checks" USING btree ("permit_id","seq");--> statement-breakpoint
 CREATE INDEX "permit_checks_user_id_at_index" ON "permit_checks" USING btree ("user_id","at") WHERE "permit_checks"."via" <> 'qr';--> statement-breakpoint
 CREATE INDEX "permits_reg_no_issued_at_id_index" ON "permits" USING btree ("reg_no","issued_at","id");--> statement-breakpoint
-CREATE INDEX "permits_issuer_id_issued_at_id_index" ON "permits" USING btree ("issuer_id","issued_at","id");--> statement-breakpoint
-CREATE INDEX "permits_carrier_id_issued_at_id_index" ON "permits" USING btree ("carrier_id","issued_at","id");--> statement-breakpoint
-CREATE INDEX "permits_issued_at_id_index" ON "permits" USING btree ("issued_at","id");--> statement-breakpoint
+CREATE INDEX "permits_issued_at_index" ON "permits" USING btree ("issued_at");--> statement-breakpoint
 CREATE INDEX "permits_cancelled_at_index" ON "permits" USING btree ("cancelled_at") WHERE "permits"."cancelled_at" is not null;--> statement-breakpoint
-CREATE INDEX "permits_state_issued_at_id_index" ON "permits" USING btree ("state","issued_at","id");--> statement-breakpoint
-CREATE INDEX "permits_type_issued_at_id_index" ON "permits" USING btree ("type","issued_at","id") WHERE "permits"."type" <> 'eMM11';--> statement-breakpoint
-CREATE INDEX "permits_receiver_id_issued_at_id_index" ON "permits" USING btree ("receiver_id","issued_at","id") WHERE "permits"."receiver_id" is not null;--> statement-breakpoint
+CREATE INDEX "permits_by_state" ON "permits" USING btree ("state","issued_at","id","valid_until");--> statement-breakpoint
+CREATE INDEX "permits_by_issuer" ON "permits" USING btree ("issuer_id","state","issued_at","id");--> statement-breakpoint
+CREATE INDEX "permits_by_carrier" ON "permits" USING btree ("carrier_id","state","issued_at","id");--> statement-breakpoint
+CREATE INDEX "permits_by_type" ON "permits" USING btree ("type","state","issued_at","id") WHERE "permits"."type" <> 'eMM11';--> statement-breakpoint
+CREATE INDEX "permits_by_receiver" ON "permits" USING btree ("receiver_id","state","issued_at","id") WHERE "permits"."receiver_id" is not null;--> statement-breakpoint
 CREATE INDEX "permits_order_id_index" ON "permits" USING btree ("order_id") WHERE "permits"."order_id" is not null;--> statement-breakpoint
 CREATE INDEX "site_terms_site_id_index" ON "site_terms" USING btree ("site_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "site_terms_proposed" ON "site_terms" USING btree ("site_id") WHERE "site_terms"."approved_at" is null;--> statement-breakpoint

@@ -12,6 +12,11 @@ export const TIMED_JOBS: TimedJob[] = [
     cron: '*/10 * * * *',
     run: ({ store, clock }) => forgetOldAnswers(store.db, clock()),
   },
+  {
+    name: 'tidy the store',
+    cron: '41 * * * *',
+    run: ({ store }) => store.tidy(),
+  },
   ...AREAS.flatMap(area => area.jobs ?? []),
 ];
 

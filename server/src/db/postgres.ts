@@ -27,8 +27,13 @@ export function openPostgres(connectionString: string): Store {
   pool.on('connect', client => {
     client.on('error', ignore);
     dbOf.set(client, drizzle(client, DRIZZLE_OPTIONS));
-    // Compiling a query costs more than any of ours takes to run.
-    client.query('set jit = off').catch(ignore);
+    // Compiling a query, or starting workers for it, costs more than ours take to
+    // run; and the default cost of an index read is that of a spinning disk.
+    client
+      .query(
+        'set jit = off; set max_parallel_workers_per_gather = 0; set random_page_cost = 1.1'
+      )
+      .catch(ignore);
   });
 
   async function attempt<Result>(
@@ -68,6 +73,8 @@ export function openPostgres(connectionString: string): Store {
     async listen(channel, listener) {
       stops.push(await keepListening(config, channel, listener));
     },
+    // The server's own autovacuum and checkpointer see to it.
+    tidy: async () => {},
     async close() {
       await Promise.all([...stops.map(stop => stop()), pool.end()]);
     },

@@ -18,5 +18,7 @@ export interface Store {
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
   /** Hears `pg_notify` from every process on this database. */
   listen(channel: string, listener: Listener): Promise<void>;
+  /** Reclaims space, refreshes statistics and shortens crash recovery. */
+  tidy(): Promise<void>;
   close(): Promise<void>;
 }

@@ -66,18 +66,34 @@ export const permits = pgTable(
   },
   table => [
     index().on(table.regNo, table.issuedAt, table.id),
-    index().on(table.issuerId, table.issuedAt, table.id),
-    index().on(table.carrierId, table.issuedAt, table.id),
-    index().on(table.issuedAt, table.id),
+    index().on(table.issuedAt),
     index()
       .on(table.cancelledAt)
       .where(sql`${table.cancelledAt} is not null`),
-    index().on(table.state, table.issuedAt, table.id),
-    index()
-      .on(table.type, table.issuedAt, table.id)
+    // A list reads the newest end of one of these for each state; see search.ts.
+    index('permits_by_state').on(
+      table.state,
+      table.issuedAt,
+      table.id,
+      table.validUntil
+    ),
+    index('permits_by_issuer').on(
+      table.issuerId,
+      table.state,
+      table.issuedAt,
+      table.id
+    ),
+    index('permits_by_carrier').on(
+      table.carrierId,
+      table.state,
+      table.issuedAt,
+      table.id
+    ),
+    index('permits_by_type')
+      .on(table.type, table.state, table.issuedAt, table.id)
       .where(sql`${table.type} <> 'eMM11'`),
-    index()
-      .on(table.receiverId, table.issuedAt, table.id)
+    index('permits_by_receiver')
+      .on(table.receiverId, table.state, table.issuedAt, table.id)
       .where(sql`${table.receiverId} is not null`),
     index()
       .on(table.orderId)

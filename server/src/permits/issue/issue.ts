@@ -7,7 +7,7 @@ import {
   rememberAnswers,
   type Ticket,
 } from '../../db/idempotency';
-import { bulkInsert } from '../../db/prepared';
+import { bulkInsert, hotTransaction } from '../../db/prepared';
 import type { Db } from '../../db/store';
 import { permits } from '../../db/tables/permits';
 import { recountLoads } from '../../market/loads';
@@ -139,6 +139,6 @@ export const permitIssuer = (
   services: Services
 ): ((job: IssueJob) => Promise<PermitDetail>) =>
   batched<IssueJob, PermitDetail>(
-    jobs => services.store.transaction(tx => issueAll(tx, jobs, services)),
+    jobs => hotTransaction(services.store, tx => issueAll(tx, jobs, services)),
     { keyOf: job => job.actor.id }
   );

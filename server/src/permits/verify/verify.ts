@@ -4,7 +4,7 @@ import type { Verdict } from '@mining-permits/contract/schemas/permits';
 import { sql } from 'drizzle-orm';
 import { batched } from '../../db/batched';
 import { lockPlates } from '../../db/locks';
-import { bulkInsert, statement } from '../../db/prepared';
+import { bulkInsert, hotTransaction, statement } from '../../db/prepared';
 import type { Db } from '../../db/store';
 import { permitChecks, permits } from '../../db/tables/permits';
 import type { Actor, Clock, Services } from '../../services';
@@ -128,5 +128,5 @@ export const permitVerifier = ({
   clock,
 }: Services): ((job: VerifyJob) => Promise<Verdict>) =>
   batched<VerifyJob, Verdict>(jobs =>
-    store.transaction(tx => verifyAll(tx, jobs, clock))
+    hotTransaction(store, tx => verifyAll(tx, jobs, clock))
   );

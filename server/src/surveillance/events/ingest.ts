@@ -7,7 +7,7 @@ import {
   type Ticket,
 } from '../../db/idempotency';
 import { lockPlates } from '../../db/locks';
-import { anyOf, bulkInsert, prepared } from '../../db/prepared';
+import { anyOf, bulkInsert, hotTransaction, prepared } from '../../db/prepared';
 import type { Db } from '../../db/store';
 import { checkpointEvents } from '../../db/tables/surveillance';
 import type { Refusal } from '../../refusal';
@@ -168,7 +168,8 @@ export const eventIngester = (
   leases: (db: Db) => Promise<LeaseMap>
 ): Ingest =>
   batched<Upload, CheckpointEvent[]>(
-    uploads => store.transaction(tx => ingestAll(tx, uploads, leases, clock())),
+    uploads =>
+      hotTransaction(store, tx => ingestAll(tx, uploads, leases, clock())),
     {
       lanes: LANES,
       capacity: EVENTS_A_BATCH,
