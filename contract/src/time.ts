@@ -29,25 +29,21 @@ export const dayStart = (day: string): Date =>
 export const dayEnd = (day: string): Date =>
   new Date(dayStart(day).getTime() + DAY_MS);
 
-function realDay(day: string): string | null {
-  const start = dayStart(day);
-  return !Number.isNaN(start.getTime()) && indianDay(start) === day
+/** `new Date` would take 30 February for a day in March. */
+const realDay = (day: string): string | null =>
+  new Date(`${day}T00:00:00Z`).getUTCDate() === Number(day.slice(8))
     ? day
     : null;
-}
 
 const ISO_INSTANT =
-  /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[+-]\d\d(?::?\d\d)?)?$/;
+  /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(?:(Z)|([+-]\d\d)(?::?(\d\d))?)?$/;
 
 /** An ISO 8601 time, Indian if it has no offset; null if it is not one. */
 export function parseInstant(text: string): Date | null {
-  const [, day, time, zone = INDIAN_OFFSET] =
+  const [, day, time, utc, hours, minutes = '00'] =
     ISO_INSTANT.exec(text.trim().toUpperCase()) ?? [];
   if (!day || !realDay(day)) return null;
-  const offset = zone.replace(
-    /^([+-]\d\d):?(\d\d)?$/,
-    (_, hours: string, minutes = '00') => `${hours}:${minutes}`
-  );
+  const offset = hours ? `${hours}:${minutes}` : (utc ?? INDIAN_OFFSET);
   const at = new Date(`${day}T${time}${offset}`);
   return Number.isNaN(at.getTime()) ? null : at;
 }

@@ -36,17 +36,24 @@ const CONTENT_POLICY = {
   'upgrade-insecure-requests': null,
 };
 
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; sandbox",
+  'x-content-type-options': 'nosniff',
+};
+
 async function registerApi(api: Api, services: Services): Promise<void> {
   enforceAccess(api);
   validateRequests(api);
   equipRequests(api, services);
-  api.addHook('onRequest', (_, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
   await api.register(rateLimit, {
     max: REQUESTS_PER_MINUTE,
     timeWindow: MINUTE_MS,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     keyGenerator: request => request.callerId || request.ip,
     errorResponseBuilder: () => new Refusal('too_many_requests'),
   });
@@ -91,7 +98,14 @@ export async function buildApp(
     done();
   });
   await app.register(helmet, {
+    global: false,
     contentSecurityPolicy: { directives: CONTENT_POLICY },
+  });
+  // Helmet works its headers out afresh each time, and the API needs only a few.
+  app.addHook('onRequest', (request, reply, done) => {
+    if (request.routeOptions.config.access) reply.headers(API_HEADERS);
+    else reply.helmet();
+    done();
   });
   await acceptTokens(app, services);
   await serveWebApp(app);

@@ -1,9 +1,5 @@
 import { districtNamed } from '@mining-permits/contract/districts';
-import {
-  LANGUAGES,
-  type Language,
-  type Mineral,
-} from '@mining-permits/contract/enums';
+import type { Language, Mineral } from '@mining-permits/contract/enums';
 import {
   PHRASES,
   type PhraseKey,
@@ -17,7 +13,11 @@ import {
   toTonnes,
 } from '@mining-permits/contract/quantities';
 import type { Remark } from '@mining-permits/contract/schemas/common';
-import { formatDay, formatMoment } from '@mining-permits/contract/time';
+import {
+  formatDay,
+  formatMoment,
+  MINUTE_MS,
+} from '@mining-permits/contract/time';
 import { createInstance } from 'i18next';
 
 export type Params = Record<string, string | number | Date | null>;
@@ -26,19 +26,7 @@ const i18n = createInstance();
 void i18n.init({
   initAsync: false,
   showSupportNotice: false,
-  keySeparator: false,
-  nsSeparator: false,
   interpolation: { escapeValue: false },
-  resources: Object.fromEntries(
-    LANGUAGES.map(language => [
-      language,
-      {
-        translation: Object.fromEntries(
-          Object.entries(PHRASES).map(([key, said]) => [key, said[language]])
-        ),
-      },
-    ])
-  ),
 });
 
 const TONNE = { en: 't', hi: 'टन' };
@@ -46,12 +34,23 @@ const TONNE = { en: 't', hi: 'टन' };
 export const districtIn = (name: string, language: Language): string =>
   language === 'hi' ? districtNamed(name).hi : name;
 
+const MOMENTS_KEPT = 10_000;
+const moments = new Map<string, string>();
+
+/** Intl is the dearest part of a verdict or an alert, and minutes recur. */
+function recentMoment(at: Date | string | number, language: Language): string {
+  const key = `${language}${Math.floor(+new Date(at) / MINUTE_MS)}`;
+  if (moments.size > MOMENTS_KEPT) moments.clear();
+  if (!moments.has(key)) moments.set(key, formatMoment(new Date(at), language));
+  return moments.get(key)!;
+}
+
 const formats: Record<string, (value: never, language: Language) => string> = {
   tonnes: (kg: number, language) =>
     `${formatNumber(toTonnes(kg))} ${TONNE[language]}`,
   rupees: (paise: number) => formatRupees(toRupees(paise)),
   plate: formatPlate,
-  moment: formatMoment,
+  moment: recentMoment,
   day: formatDay,
   district: districtIn,
   mineral: (mineral: Mineral, language) => MINERAL_NAMES[mineral][language],
@@ -69,7 +68,12 @@ export const say = (
   params?: Params
 ): string =>
   params
-    ? i18n.t(key, { lng: language, replace: params })
+    ? i18n.services.interpolator.interpolate(
+        PHRASES[key][language],
+        params,
+        language,
+        {}
+      )
     : PHRASES[key][language];
 
 /** A phrase named `group.kind`, as `{kind, message}`. */

@@ -23,7 +23,7 @@ const OUTAGE_CODE =
   /^(08...|53...|57P0.|58030|ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // pg gives these no code.
 const OUTAGE_MESSAGE =
-  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+  /^(Connection terminated|Client has encountered a connection error|Cannot use a pool after|timeout exceeded when trying to connect)/;
 
 /** The database is down, restarting or full: the same call may work later. */
 export function isOutage(error: unknown): boolean {

@@ -11,6 +11,17 @@ const DEADLOCK_RETRIES = 2;
 // A lost connection also rejects its queries, which is where it is handled.
 const ignore = (): void => {};
 
+/** Sends the statements of one tick in one write; a system call costs more than each. */
+function coalescing(client: pg.PoolClient): pg.PoolClient {
+  const { stream } = (client as unknown as pg.Client).connection;
+  const query = (...args: Parameters<pg.PoolClient['query']>) => {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return client.query(...args);
+  };
+  return { query } as pg.PoolClient;
+}
+
 export function openPostgres(connectionString: string): Store {
   const config = {
     connectionString,
@@ -26,7 +37,10 @@ export function openPostgres(connectionString: string): Store {
   pool.on('error', ignore);
   pool.on('connect', client => {
     client.on('error', ignore);
-    dbOf.set(client, drizzle(client, DRIZZLE_OPTIONS));
+    dbOf.set(
+      client,
+      drizzle({ client: coalescing(client), ...DRIZZLE_OPTIONS })
+    );
     // Compiling a query, or starting workers for it, costs more than ours take to
     // run; and the default cost of an index read is that of a spinning disk.
     client
@@ -42,7 +56,7 @@ export function openPostgres(connectionString: string): Store {
     const client = await pool.connect();
     try {
       const [, result] = await Promise.all([
-        client.query('begin'),
+        coalescing(client).query('begin'),
         work(dbOf.get(client)!),
       ]);
       // After a swallowed SQL error, COMMIT rolls back and reports success.

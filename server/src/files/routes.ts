@@ -69,7 +69,6 @@ export const filesArea: Area = {
         return reply
           .type(contentType)
           .header('content-disposition', 'attachment')
-          .header('content-security-policy', "default-src 'none'; sandbox")
           .send(bytes);
       }
     );
