@@ -1,14 +1,26 @@
+import { ROLES } from '@mining-permits/contract/roles';
 import type { AuditEntry } from '@mining-permits/contract/schemas/audit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, joinFacts, ListScreen, Segments, Text } from '../../components';
 import { useAudit } from '../../hooks/api/useUsers';
-import { useLabels } from '../../hooks/useLabels';
+import { type Labels, useLabels } from '../../hooks/useLabels';
 import type { ScreenProps } from '../../navigation/params';
 
+const ROLE_ACTS = ['registered', 'role_granted'];
 const SCOPES = ['officers', 'everyone'] as const;
 
+/** The server notes a role by its key, and then any district. */
+function wordedRole(note: string, labels: Labels): string {
+  const [key, ...district] = note.split(' ');
+  const role = ROLES.find(name => name === key);
+  return role
+    ? joinFacts([labels.role(role), labels.district(district.join(' '))])
+    : note;
+}
+
 function EntryCard({
+  action,
   at,
   actorName,
   message,
@@ -23,7 +35,7 @@ function EntryCard({
       {!!subject && <Text variant="value">{subject}</Text>}
       {!!note && (
         <Text variant="callout" color="secondary">
-          {note}
+          {ROLE_ACTS.includes(action) ? wordedRole(note, labels) : note}
         </Text>
       )}
       <Text variant="footnote">

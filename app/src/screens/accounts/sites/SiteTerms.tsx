@@ -29,22 +29,6 @@ function LeaseMap({ lease }: { lease: Lease }): ReactElement {
   const drawn = isRedrawn(lease) && lease.change ? [lease.change] : [];
   return (
     <>
-      <MapCard
-        polygons={[
-          ...(overlaps.data?.items ?? []).map(({ boundary }) => ({
-            boundary,
-            tone: 'danger' as const,
-          })),
-          {
-            boundary: lease.boundary,
-            tone: lease.status === 'approved' ? 'good' : 'accent',
-          },
-          ...drawn.map(({ boundary }) => ({
-            boundary,
-            tone: 'accent' as const,
-          })),
-        ]}
-      />
       {reviewing && (
         <Loaded query={overlaps} skeletonCards={1}>
           {({ items }) =>
@@ -72,6 +56,22 @@ function LeaseMap({ lease }: { lease: Lease }): ReactElement {
           }
         </Loaded>
       )}
+      <MapCard
+        polygons={[
+          ...(overlaps.data?.items ?? []).map(({ boundary }) => ({
+            boundary,
+            tone: 'danger' as const,
+          })),
+          {
+            boundary: lease.boundary,
+            tone: lease.status === 'approved' ? 'good' : 'accent',
+          },
+          ...drawn.map(({ boundary }) => ({
+            boundary,
+            tone: 'accent' as const,
+          })),
+        ]}
+      />
     </>
   );
 }
@@ -141,8 +141,8 @@ export function SiteTerms({ site }: { site: Site }): ReactElement {
   const termsOf = useTerms();
   return (
     <>
-      <AskedChange site={site} />
       {'boundary' in site ? <LeaseMap lease={site} /> : <YardMap yard={site} />}
+      <AskedChange site={site} />
       <Group title={t('sites.terms')}>
         {termsOf(site).map(({ icon, label, value }) => (
           <GroupRow key={icon} icon={icon} title={label} value={value} />

@@ -43,13 +43,6 @@ export function UserRecords({ user }: { user: UserDetail }): ReactElement {
   const sites = { lease: user.leases, stockyard: user.stockyards };
   return (
     <>
-      {user.documents.length > 0 && (
-        <Section title={t('users.documents.title')}>
-          {user.documents.map(document => (
-            <DocumentCard key={document.id} {...document} />
-          ))}
-        </Section>
-      )}
       {(['lease', 'stockyard'] as const).map(
         kind =>
           sites[kind].length > 0 && (
@@ -63,6 +56,13 @@ export function UserRecords({ user }: { user: UserDetail }): ReactElement {
               )}
             </Section>
           )
+      )}
+      {user.documents.length > 0 && (
+        <Section title={t('users.documents.title')}>
+          {user.documents.map(document => (
+            <DocumentCard key={document.id} {...document} />
+          ))}
+        </Section>
       )}
       {user.vehicles.length > 0 && (
         <Section title={t('vehicles.title')}>
