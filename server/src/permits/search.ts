@@ -1,3 +1,4 @@
+import { isOpen } from '@mining-permits/contract/permitState';
 import {
   parsePermitNumber,
   permitNumber,
@@ -12,7 +13,7 @@ import { permits, permitSequences } from '../db/tables/permits';
 import { vehicles } from '../db/tables/vehicles';
 import type { Actor, Context } from '../services';
 import { wherePlateHas } from '../vehicles/queries';
-import { isOpen, whereUnexpired, type PermitRow } from './state';
+import { whereUnexpired, type PermitRow } from './state';
 
 // One party's permits in one state lie in an index as a run, newest last, and
 // so do one plate's. A search reads the ends of a few runs, never a history.

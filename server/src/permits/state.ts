@@ -1,17 +1,12 @@
 import type { PermitState } from '@mining-permits/contract/enums';
 import { MAX_VALIDITY_HOURS } from '@mining-permits/contract/limits';
+import { isOpen } from '@mining-permits/contract/permitState';
 import { HOUR_MS } from '@mining-permits/contract/time';
 import { and, gt, inArray, isNull, type SQL } from 'drizzle-orm';
 import { permits } from '../db/tables/permits';
 
 export type PermitRow = typeof permits.$inferSelect;
 export type Trip = Pick<PermitRow, 'state' | 'validUntil' | 'unloadedAt'>;
-
-export const isOpen = (state?: PermitState): boolean =>
-  state === 'issued' || state === 'in_transit';
-
-export const stateAt = (trip: Trip, now: Date): PermitState =>
-  isOpen(trip.state) && trip.validUntil <= now ? 'expired' : trip.state;
 
 export const isLive = (trip: Trip, now: Date): boolean =>
   isOpen(trip.state) && trip.validUntil > now && !trip.unloadedAt;

@@ -1,3 +1,4 @@
+import { stateAt } from '@mining-permits/contract/permitState';
 import { toTonnes } from '@mining-permits/contract/quantities';
 import type { Permit } from '@mining-permits/contract/schemas/permits';
 import { eq, getTableColumns } from 'drizzle-orm';
@@ -7,7 +8,7 @@ import { users } from '../db/tables/accounts';
 import { permits } from '../db/tables/permits';
 import { sites } from '../db/tables/sites';
 import { vehicles } from '../db/tables/vehicles';
-import { isLive, stateAt, type PermitRow } from './state';
+import { isLive, type PermitRow } from './state';
 
 const receivers = alias(users, 'receivers');
 const unloaders = alias(users, 'unloaders');

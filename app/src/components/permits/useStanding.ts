@@ -1,4 +1,5 @@
 import type { PermitState } from '@mining-permits/contract/enums';
+import { stateAt } from '@mining-permits/contract/permitState';
 import type { Permit } from '@mining-permits/contract/schemas/permits';
 import { useTranslation } from 'react-i18next';
 import { useLabels } from '../../hooks/useLabels';
@@ -14,15 +15,6 @@ const TONES: Record<PermitState | 'unloaded', Tone> = {
   expired: 'danger',
   cancelled: 'danger',
 };
-
-export const isOpen = ({ state }: Permit): boolean =>
-  state === 'issued' || state === 'in_transit';
-
-/** A kept copy may have run out since the server last saw it. */
-export const stateAt = (permit: Permit, now: number): PermitState =>
-  isOpen(permit) && Date.parse(permit.validUntil) <= now
-    ? 'expired'
-    : permit.state;
 
 export interface Standing {
   status: Status;

@@ -1,3 +1,4 @@
+import { isOpen, stateAt } from '@mining-permits/contract/permitState';
 import type {
   Permit,
   PermitQuery,
@@ -7,7 +8,6 @@ import { squeeze } from '@mining-permits/contract/typing';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { isRefusal } from '../../api/errors';
-import { isOpen, stateAt } from '../../components/permits/useStanding';
 import { keptPermits } from '../../hooks/api/keptPermits';
 import type { PagedList } from '../../hooks/api/usePagedList';
 import { usePermits } from '../../hooks/api/usePermits';
@@ -28,7 +28,8 @@ function fits(permit: Permit, query: PermitQuery, userId: string): boolean {
     type === permit.type &&
     (query.state ?? state) === state &&
     (only !== 'live' || (permit.live && state !== 'expired')) &&
-    (only !== 'incoming' || (permit.receiverId === userId && isOpen(permit)))
+    (only !== 'incoming' ||
+      (permit.receiverId === userId && isOpen(permit.state)))
   );
 }
 
