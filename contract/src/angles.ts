@@ -27,6 +27,7 @@ const LETTER_AFTER = /^[^a-z]*([NSEW])(?![a-z])/i;
 function tidy(line: string): string {
   // Before plainText, which would turn a raised zero into a digit.
   const text = plainText(line.replace(/[º˚⁰ᵒ]/g, '°').replace(/´/g, "'"))
+    .replace(/(?<![\d.])(\d)\.(\d)(\d+)E\+0?1\b/gi, '$1$2.$3')
     .replace(/(\d)\s*d\s*(\d+)\s*m\s*([\d.]+)\s*s/gi, `$1°$2'$3"`)
     .replace(/(\d)(?:o(?=\s*\d)|\s*deg(?:rees?)?\.?)/gi, '$1°')
     .replace(/(\d)\s*(?:min|sec)[a-z]*\.?/gi, "$1'")
@@ -73,6 +74,12 @@ function degreesOf([head, ...parts]: Figure[]): number | null {
   return head.negative ? -size : size;
 }
 
+/** Which of latitude and longitude a text names, if it names just one. */
+export function axisNamed(text: string): Axis | undefined {
+  const [lat, lng] = [LATITUDE, LONGITUDE].map(word => word.test(text));
+  return lat === lng ? undefined : lat ? 'lat' : 'lng';
+}
+
 /** Which of latitude and longitude a text names first, if it names both. */
 export function firstAxisNamed(line: string): Axis | null {
   const text = tidy(line);
@@ -89,11 +96,13 @@ export function firstAxisNamed(line: string): Axis | null {
 
 /**
  * Applies what is written before, between and after two angles. Pillars are
- * also labelled E, N and S, so a lone leading letter is no hemisphere.
+ * also labelled E, N and S, so a lone letter is no hemisphere if it leads, or
+ * has a last cell to itself.
  */
 function labelled(sizes: number[], gaps: string[]): Angle[] {
   const before = sizes.map((_, at) => LETTER_BEFORE.exec(gaps[at]!)?.[1]);
   const after = sizes.map((_, at) => LETTER_AFTER.exec(gaps[at + 1]!)?.[1]);
+  if (!after[0] && /^\s*[,;\t]/.test(gaps[2]!)) after[1] = undefined;
   const letters =
     !after.every(Boolean) && before.every(Boolean) ? before : after;
   return sizes.map((size, at) => {
@@ -104,11 +113,7 @@ function labelled(sizes: number[], gaps: string[]): Angle[] {
         axis: 'NS'.includes(letter) ? 'lat' : 'lng',
       };
     }
-    const [lat, lng] = [LATITUDE, LONGITUDE].map(word => word.test(gaps[at]!));
-    return {
-      degrees: size,
-      axis: lat === lng ? undefined : lat ? 'lat' : 'lng',
-    };
+    return { degrees: size, axis: axisNamed(gaps[at]!) };
   });
 }
 

@@ -5,6 +5,7 @@ import {
   type Angle,
   type Axis,
 } from './angles';
+import { anglesInRow, columnsNamed, type PillarColumns } from './pillarColumns';
 import type { LatLng } from './places';
 
 /** A box around India, islands included. */
@@ -19,6 +20,9 @@ export const inIndia = ({ lat, lng }: LatLng): boolean =>
 /** India's latitudes and longitudes share no value, so a swap shows. */
 export const looksSwapped = ({ lat, lng }: LatLng): boolean =>
   inIndia({ lat: lng, lng: lat });
+
+const isNear = (point: LatLng): boolean =>
+  inIndia(point) || looksSwapped(point);
 
 function pair([one, two]: Angle[], first: Axis): LatLng | null {
   if (!one || !two || (one.axis && one.axis === two.axis)) return null;
@@ -35,14 +39,29 @@ function pair([one, two]: Angle[], first: Axis): LatLng | null {
 
 /** Longer than any row of a table of pillars. */
 const MAX_LINE_LENGTH = 300;
+const TOTAL_ROW = /^[\s,;"|]*(?:(?:grand )?total\b|कुल\s|योग(?![\p{L}\p{M}]))/iu;
 
 function positionIn(line: string, first: Axis): LatLng | null {
   if (line.length > MAX_LINE_LENGTH) return null;
   const points = readAngles(line)
     .map(angles => pair(angles, first))
     .filter(point => point !== null);
-  const near = points.find(point => inIndia(point) || looksSwapped(point));
-  return near ?? points[0] ?? null;
+  return points.find(isNear) ?? points[0] ?? null;
+}
+
+/** By its columns where the header named them, so that no remark confuses it. */
+function pillarIn(
+  row: string,
+  first: Axis,
+  columns: PillarColumns | null
+): LatLng | null {
+  if (!columns) return positionIn(row, first);
+  const angles = anglesInRow(row, columns);
+  const inColumns = angles ? positionIn(angles, 'lat') : null;
+  if (inColumns && isNear(inColumns)) return inColumns;
+  // A far point here is a serial number standing in for an empty cell.
+  const point = positionIn(row, first);
+  return point && isNear(point) ? point : inColumns;
 }
 
 /**
@@ -69,8 +88,11 @@ export function parsePillars(typed: string): PillarReading {
   const rings: LatLng[][] = [];
   let ring: LatLng[] = [];
   let first: Axis = 'lat';
+  let columns: PillarColumns | null = null;
   for (const [index, line] of typed.split(/\r\n?|\n/).entries()) {
-    const point = positionIn(line, first);
+    const tooLong = line.length > MAX_LINE_LENGTH;
+    const point = tooLong ? null : pillarIn(line, first, columns);
+    if (TOTAL_ROW.test(line) && !(point && inIndia(point))) continue;
     if (point) {
       const [start] = ring;
       if (
@@ -81,9 +103,12 @@ export function parsePillars(typed: string): PillarReading {
         rings.push(ring);
         ring = [];
       } else ring.push(point);
-    } else if (line.length > MAX_LINE_LENGTH || resemblesPosition(line)) {
+    } else if (tooLong || resemblesPosition(line)) {
       return { badLine: index + 1, text: line.trim().slice(0, 60) };
-    } else first = firstAxisNamed(line) ?? first;
+    } else {
+      const named = firstAxisNamed(line);
+      if (named) [first, columns] = [named, columnsNamed(line)];
+    }
   }
   return { rings: ring.length ? [...rings, ring] : rings };
 }

@@ -36,6 +36,8 @@ describe('one position', () => {
     'BP-12\t25.47\t80.33\t118.5',
     `3. P3 25°28'12" 80°19'48"`,
     'E 25.47 80.33',
+    '25.47,80.33,S',
+    '2.5470E+01,80.33',
     'S 25.47 N 80.33 E',
     '1-25.47-80.33',
     'https://maps.example/?q=25.47,80.33',
@@ -84,6 +86,24 @@ describe('a table of pillars', () => {
       'Total area 55.62 ha',
     ];
     expect(parsePillars(table.join('\r\n'))).toEqual({ rings: [triangle] });
+  });
+
+  test.each([
+    ['Longitude,Latitude,Pillar', '80.33,25.47,E'],
+    ['No,Lat,Long,Remarks', '1.0,25.47,80.33,"Gata 45/2, 12.5 m from road"'],
+    ['Height,Lat,Gata,Long', '118.5,25.47,45,80.33'],
+    ['बिंदु;अक्षांश;देशांतर;टिप्पणी', '1;25,47;80,33;गाटा 45/2'],
+    ['No,Latitude,Longitude,Note', `1,25°28'12"N,80°19'48"E,Gata 45/2`],
+    ['No,Latitude,Longitude,Note', `1,"25°28'12""N","80°19'48""E",Gata 45/2`],
+    ['No,,,Latitude,,,Longitude', '1,25,28,12.0,80,19,48.0'],
+    ['No,Latitude,,,Longitude,,', '1,25,28,12,80,19,48'],
+  ])('finds the angles under %j in %j', (header, row) => {
+    const { rings } = parsePillars(`${header}\n${row}\nTotal,76.43,241.0`);
+    expect(rings.flat().map(formatPosition)).toEqual([BANDA]);
+  });
+
+  test('names a row with an empty cell', () => {
+    expect(parsePillars('No,Lat,Long\n1,,80.33')).toMatchObject({ badLine: 2 });
   });
 
   test('starts another piece after coming back to the first pillar', () => {
