@@ -1,4 +1,3 @@
-import type { PermitState } from '@mining-permits/contract/enums';
 import { MAX_VALIDITY_HOURS } from '@mining-permits/contract/limits';
 import { isOpen } from '@mining-permits/contract/permitState';
 import { HOUR_MS } from '@mining-permits/contract/time';
