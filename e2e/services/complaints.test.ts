@@ -25,8 +25,6 @@ async function attachPhoto(page, source) {
 test("check 11: a complaint with a photo and a map point is open in the officer's list", async () => {
   const citizen = await app.people.citizen();
   const page = await app.open(citizen, { location: BANDA });
-  await page.sees('Open complaints');
-  await page.shot('services-home');
   await page.tap('File a complaint');
   await page.enter({ 'What did you see?': SEEN });
   await page.front().getByRole('button', { name: 'Place:' }).click();
@@ -41,6 +39,12 @@ test("check 11: a complaint with a photo and a map point is open in the officer'
   await page.expectAccessible();
   await page.press('Send complaint');
   await page.sees('Sent to the officers of Banda');
+  await page.press('Back');
+  await page.sees('Open complaints');
+  await page.shot('services-home');
+  await page.tap('Open complaints');
+  await page.tap(SEEN);
+  await page.sees('Timeline');
   const [filed] = (await citizen.get('/complaints')).items;
   expect(filed.photos).toHaveLength(1);
   expect(filed.location).not.toEqual(BANDA);

@@ -53,7 +53,7 @@ export interface Area {
   more?: Shortcut[];
   /** Rows of Profile and Settings, for what the user owns. */
   profile?: Shortcut[];
-  /** Home shows a role's first three, in the order of the areas. */
+  /** Home shows three, in the order of the areas, leaving out zeros first. */
   counts?: CountTile[];
   tiles?: Shortcut[];
   /** Home's recent cards. */

@@ -22,6 +22,11 @@ export function HomeStatus({
     ...tile,
     value: counts[tile.count] ?? 0,
   }));
+  // A zero gives up its place to a count that has something in it.
+  const kept = [...tiles]
+    .sort((a, b) => Math.sign(b.value) - Math.sign(a.value))
+    .slice(0, COUNT_TILES);
+  const shown = tiles.filter(tile => kept.includes(tile));
   const urgent = tiles.find(({ banner, value }) => banner && value > 0);
   return (
     <Column>
@@ -37,7 +42,7 @@ export function HomeStatus({
           : { tone: 'good', message: t('frame.allClear') })}
       />
       <Row align="stretch">
-        {tiles.slice(0, COUNT_TILES).map(({ label, icon, tone, to, value }) => (
+        {shown.map(({ label, icon, tone, to, value }) => (
           <Card key={label} grow pad="md" gap="sm" onPress={() => open(to)}>
             <IconTile icon={icon} tone={tone} />
             <Column gap="none">
