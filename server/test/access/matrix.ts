@@ -106,6 +106,7 @@ export const MATRIX = {
   'GET /offers/:id': [ACTIVE, 'offer'],
   'GET /orders': [[...TRADERS, ...STATE]],
   'GET /orders/:id': [SEEN_BY.order, 'order'],
+  'GET /orders/:id/vehicles': [['lessee'], 'order'],
   'GET /jobs': [CARRIERS, null, BANDA],
   'GET /complaints': [ACTIVE],
   'GET /complaints/:id': [SEEN_BY.complaint, 'complaint'],
