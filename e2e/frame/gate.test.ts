@@ -52,7 +52,8 @@ test('a new account is asked for its role', async () => {
   await page.sees('Use at least 8 characters');
   await page.enter({ Password: PASSWORD });
   await page.press('Create account');
-  await page.sees('Lessee');
+  await page.sees('Role registration');
+  await page.sees('9876543210');
 });
 
 test('the language chosen at Sign-in words refusals too, and is remembered', async () => {
