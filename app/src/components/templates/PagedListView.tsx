@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 import { messageOf } from '../../api/errors';
 import type { PagedList } from '../../hooks/api/usePagedList';
 import { useOnline } from '../../hooks/useOnline';
@@ -59,10 +59,12 @@ export function PagedListView<Item>({
       tabIndex={0}
       data={items}
       keyExtractor={item => keyOf(item)}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) => (
+        <View style={styles.apart}>{renderItem(item)}</View>
+      )}
       ListHeaderComponent={
         above || stale ? (
-          <Column gap="sm">
+          <Column gap="sm" style={styles.apart}>
             {above}
             {stale}
           </Column>
@@ -81,5 +83,8 @@ export function PagedListView<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.lg, paddingTop: space.md, gap: space.md },
+  content: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  // Not the container's `gap`: the list draws nothing while its scroll offset
+  // falls between two measured rows.
+  apart: { paddingBottom: space.md },
 });
