@@ -6,6 +6,9 @@ const OFFICE_SET_APART = /^([A-Z]{2})[^A-Z\d]*(\d)[^A-Z\d]+(\d{1,4})$/;
 const BHARAT = /^(\d{2})BH0*(\d{1,4})([A-Z]{1,2})$/;
 const THREE_LETTER = /^([A-Z]{3})0*(\d{1,4})$/;
 
+/** Already a key, as most of what gates send is. */
+const USUAL_KEY = /^[A-Z]{2}\d{2}[A-Z]{1,3}\d{4}$/;
+
 const pad = (digits: string | undefined, width: number): string =>
   (digits ?? '').padStart(width, '0');
 
@@ -26,7 +29,7 @@ function groupsOf(typed: string): string[] | null {
 
 /** The one key of a plate however it is spelled, or null if it is no plate. */
 export const plateKey = (typed: string): string | null =>
-  groupsOf(typed)?.join('') ?? null;
+  USUAL_KEY.test(typed) ? typed : (groupsOf(typed)?.join('') ?? null);
 
 /** The key of a camera's reading, which need not be a well-formed plate. */
 export const readingKey = (reading: string): string =>

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import type { TypeBoxTypeProvider } from '@fastify/type-provider-typebox';
@@ -7,7 +6,12 @@ import {
   MAX_JSON_BYTES,
 } from '@mining-permits/contract/limits';
 import { MINUTE_MS } from '@mining-permits/contract/time';
-import Fastify, { LogController, type FastifyServerOptions } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 import { AREAS } from './areas';
 import { enforceAccess } from './http/access';
 import type { Api } from './http/api';
@@ -25,17 +29,7 @@ import type { Services } from './services';
 const REQUESTS_PER_MINUTE = 30_000;
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
-const CONTENT_POLICY = {
-  'script-src': ["'self'", "'wasm-unsafe-eval'"],
-  'style-src': ["'self'", "'unsafe-inline'"],
-  'font-src': ["'self'"],
-  'img-src': ["'self'", 'data:', 'blob:'],
-  'connect-src': ["'self'", 'data:', 'blob:'],
-  'worker-src': ["'self'", 'blob:'],
-  // TLS is the proxy's job, and a trial on a local network has none.
-  'upgrade-insecure-requests': null,
-};
-
+/** All that JSON and downloads need; Helmet is for the web app's pages. */
 const API_HEADERS = {
   'cache-control': 'no-store',
   'content-security-policy': "default-src 'none'; sandbox",
@@ -43,6 +37,10 @@ const API_HEADERS = {
 };
 
 async function registerApi(api: Api, services: Services): Promise<void> {
+  api.addHook('onRequest', (_, reply, done) => {
+    reply.headers(API_HEADERS);
+    done();
+  });
   enforceAccess(api);
   validateRequests(api);
   equipRequests(api, services);
@@ -70,6 +68,17 @@ async function registerApi(api: Api, services: Services): Promise<void> {
   for (const area of AREAS) await area.routes(api, services);
 }
 
+async function logAnswer(
+  request: FastifyRequest,
+  reply: FastifyReply
+): Promise<void> {
+  const route = `${request.method} ${request.routeOptions.url}`;
+  request.log.debug(
+    { route, status: reply.statusCode, ms: reply.elapsedTime },
+    'answered'
+  );
+}
+
 /** The whole server, not yet listening. */
 export async function buildApp(
   services: Services,
@@ -86,29 +95,10 @@ export async function buildApp(
   }).withTypeProvider<TypeBoxTypeProvider>();
   app.decorate('accessRules', []);
   app.setErrorHandler(answerError);
-  app.addHook('onResponse', (request, reply, done) => {
-    request.log.debug(
-      {
-        route: `${request.method} ${request.routeOptions.url}`,
-        status: reply.statusCode,
-        ms: reply.elapsedTime,
-      },
-      'answered'
-    );
-    done();
-  });
-  await app.register(helmet, {
-    global: false,
-    contentSecurityPolicy: { directives: CONTENT_POLICY },
-  });
-  // Helmet works its headers out afresh each time, and the API needs only a few.
-  app.addHook('onRequest', (request, reply, done) => {
-    if (request.routeOptions.config.access) reply.headers(API_HEADERS);
-    else reply.helmet();
-    done();
-  });
+  if (['debug', 'trace'].includes(app.log.level))
+    app.addHook('onResponse', logAnswer);
   await acceptTokens(app, services);
-  await serveWebApp(app);
+  await app.register(serveWebApp);
   await app.register(api => registerApi(api as Api, services), {
     prefix: '/api',
   });

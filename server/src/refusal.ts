@@ -29,6 +29,9 @@ export class Refusal extends Error {
   }
 }
 
+export const tooLarge = (limitBytes: number): Refusal =>
+  new Refusal('too_large', { limit: limitBytes / 1024 / 1024 });
+
 /** A record that is missing and one that the caller may not see look alike. */
 export function found<Row>(row: Row | null | undefined): Row {
   if (row == null) throw new Refusal('not_found');

@@ -78,6 +78,8 @@ const leaseTerms = {
   mineral: MineralName,
   boundary: Boundary,
   areaHa: Type.Number(),
+  /** The boundary's own area, whatever the lessee stated. */
+  measuredHa: Type.Number(),
   annualCapTonnes: Type.Number(),
   /** A point inside the boundary, where permits load by default. */
   location: Point,

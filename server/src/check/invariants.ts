@@ -114,9 +114,14 @@ async function forgedQrs(
     const rows: Awaited<ReturnType<typeof selectQrs>> = await selectQrs(db, {
       after,
     });
-    for (const { id, number, qr } of rows) {
-      if (permitIdIn(keys.qrKey, qr) !== id) numbers.push(number);
-    }
+    const signed = await Promise.all(
+      rows.map(({ qr }) => permitIdIn(keys.qrKey, qr))
+    );
+    numbers.push(
+      ...rows
+        .filter(({ id }, index) => signed[index] !== id)
+        .map(({ number }) => number)
+    );
     after = rows.at(-1)?.id;
   }
   return numbers.slice(0, EXAMPLES);

@@ -1,7 +1,7 @@
 import type { AuditAction } from '@mining-permits/contract/phrases/catalogue';
 import { hasRole, OFFICERS } from '@mining-permits/contract/roles';
 import type { Actor } from '../services';
-import { bulkInsert } from './prepared';
+import { bulkInsert } from './bulkInsert';
 import type { Db } from './store';
 import { auditEntries } from './tables/core';
 

@@ -1,15 +1,15 @@
 import {
   createCipheriv,
   createDecipheriv,
-  createHash,
-  createHmac,
-  randomBytes,
+  hash,
+  randomUUID,
 } from 'node:crypto';
 import { DAY_MS } from '@mining-permits/contract/time';
 import { lt } from 'drizzle-orm';
 import { Refusal } from '../refusal';
 import { lockNames } from './locks';
-import { anyOf, bulkInsert, prepared } from './prepared';
+import { bulkInsert } from './bulkInsert';
+import { anyOf, prepared } from './prepared';
 import type { Db } from './store';
 import { idempotentAnswers } from './tables/core';
 
@@ -32,17 +32,18 @@ export function ticketFor(
   key: string,
   request: string
 ): Ticket {
-  const digest = createHash('sha512').update(`${callerId} ${key}`).digest();
+  const digest = hash('sha512', `${callerId} ${key}`, 'buffer');
   const secret = digest.subarray(0, 32);
   return {
     secret,
     slot: digest.toString('base64url', 32, 50),
-    fingerprint: createHmac('sha256', secret).update(request).digest('base64'),
+    fingerprint: hash('sha256', secret.toString('hex') + request, 'base64'),
   };
 }
 
 function seal({ secret }: Ticket, answer: unknown): string {
-  const iv = randomBytes(IV_BYTES);
+  // Node draws UUIDs from a pool, and random bytes one call at a time.
+  const iv = Buffer.from(randomUUID().replaceAll('-', ''), 'hex');
   const text = createCipheriv(CIPHER, secret, iv).update(
     JSON.stringify(answer)
   );

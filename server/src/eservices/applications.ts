@@ -92,16 +92,14 @@ async function grant(context: Context, row: Row & FiledForm): Promise<void> {
     await extendSite(context, form.fields.siteId, form.fields.validTo);
   } else if (form.serviceType === 'desilting') {
     const { vehicles, fromDay, toDay } = form.fields;
-    await context.db
-      .insert(desiltingPermissions)
-      .values(
-        vehicles.map(regNo => ({
-          regNo,
-          fromDay,
-          toDay,
-          applicationId: row.id,
-        }))
-      );
+    await context.db.insert(desiltingPermissions).values(
+      vehicles.map(regNo => ({
+        regNo,
+        fromDay,
+        toDay,
+        applicationId: row.id,
+      }))
+    );
   }
 }
 

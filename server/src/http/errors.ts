@@ -4,19 +4,18 @@ import {
 } from '@mining-permits/contract/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isBadValue, isOutage } from '../db/failures';
-import { Refusal } from '../refusal';
+import { Refusal, tooLarge } from '../refusal';
 import { languageOf } from './requests';
 
-const MEGABYTE = 1024 * 1024;
 const RETRY_AFTER_SECONDS = 2;
 
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   switch (error.code) {
     case 'FST_ERR_CTP_BODY_TOO_LARGE':
-      return new Refusal('too_large', { limit: MAX_JSON_BYTES / MEGABYTE });
+      return tooLarge(MAX_JSON_BYTES);
     case 'FST_REQ_FILE_TOO_LARGE':
-      return new Refusal('too_large', { limit: MAX_FILE_BYTES / MEGABYTE });
+      return tooLarge(MAX_FILE_BYTES);
     case 'FST_ERR_CTP_INVALID_JSON_BODY':
       return new Refusal('bad_json');
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
+import { MAX_JSON_BYTES } from '@mining-permits/contract/limits';
 import type { FastifyRequest } from 'fastify';
-import { Refusal } from '../refusal';
+import { Refusal, tooLarge } from '../refusal';
 
 /** A multipart body's parts by name, whether sent as files or as fields. */
 export async function partsOf(
@@ -11,6 +12,7 @@ export async function partsOf(
     for await (const part of request.parts()) {
       if (part.type === 'file')
         parts.set(part.fieldname, await part.toBuffer());
+      else if (part.valueTruncated) throw tooLarge(MAX_JSON_BYTES);
       else {
         // A field sent as application/json arrives parsed.
         const { value } = part;
@@ -22,7 +24,9 @@ export async function partsOf(
     }
   } catch (error) {
     // The parser's complaints about a malformed body carry no status.
-    throw 'statusCode' in (error as Error) ? error : new Refusal('bad_request');
+    throw error instanceof Refusal || 'statusCode' in (error as Error)
+      ? error
+      : new Refusal('bad_request');
   }
   return parts;
 }

@@ -1,12 +1,27 @@
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
 import { packagePath } from '../paths';
 import { Refusal } from '../refusal';
-import type { Api } from './api';
+
+const CONTENT_POLICY = {
+  'script-src': ["'self'", "'wasm-unsafe-eval'"],
+  'style-src': ["'self'", "'unsafe-inline'"],
+  'font-src': ["'self'"],
+  'img-src': ["'self'", 'data:', 'blob:'],
+  'connect-src': ["'self'", 'data:', 'blob:'],
+  'worker-src': ["'self'", 'blob:'],
+  // TLS is the proxy's job, and a trial on a local network has none.
+  'upgrade-insecure-requests': null,
+};
 
 /** Expo puts a hash of the content in these names. */
 const HASHED = /[\\/](_expo|assets)[\\/]/;
 
-export async function serveWebApp(app: Api): Promise<void> {
+export async function serveWebApp(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: CONTENT_POLICY },
+  });
   await app.register(fastifyStatic, {
     root: packagePath('dist', 'web'),
     wildcard: false,

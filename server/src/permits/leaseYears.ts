@@ -1,6 +1,6 @@
 import { indianYear } from '@mining-permits/contract/time';
 import { sql } from 'drizzle-orm';
-import { bulkInsert } from '../db/prepared';
+import { bulkInsert } from '../db/bulkInsert';
 import type { Db } from '../db/store';
 import { leaseYears } from '../db/tables/permits';
 import type { PermitRow } from './state';

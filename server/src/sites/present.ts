@@ -3,6 +3,7 @@ import { toTonnes } from '@mining-permits/contract/quantities';
 import type { Lease, Stockyard } from '@mining-permits/contract/schemas/sites';
 import { indianDay } from '@mining-permits/contract/time';
 import type { sites, siteTerms } from '../db/tables/sites';
+import { hectares } from './boundary/geometry';
 
 export type Terms = typeof siteTerms.$inferSelect;
 
@@ -36,6 +37,7 @@ const leaseTerms = (terms: Terms) => ({
   mineral: terms.mineral!,
   boundary: terms.boundary!,
   areaHa: terms.areaHa!,
+  measuredHa: hectares(terms.boundary!),
   annualCapTonnes: toTonnes(terms.annualCapKg!),
 });
 

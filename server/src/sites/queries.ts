@@ -1,3 +1,4 @@
+import type { Boundary } from '@mining-permits/contract/boundary';
 import type { SiteKind } from '@mining-permits/contract/enums';
 import { DIRECTORATE, hasRole } from '@mining-permits/contract/roles';
 import type { Page } from '@mining-permits/contract/schemas/common';
@@ -14,9 +15,10 @@ import { given, mapPage, pageOf } from '../db/paging';
 import { users } from '../db/tables/accounts';
 import { leaseYears } from '../db/tables/permits';
 import { sites, siteTerms } from '../db/tables/sites';
-import { found } from '../refusal';
+import { found, Refusal } from '../refusal';
 import type { Context } from '../services';
-import { hectares, sharedLand } from './boundary/geometry';
+import { findCrossings } from './boundary/crossings';
+import { hectares, pathsOf, sharedLand } from './boundary/geometry';
 import {
   presentLease,
   presentStockyard,
@@ -115,6 +117,13 @@ export const getStockyard = async (
 ): Promise<Stockyard> =>
   presentStockyard(await visibleSite(context, 'stockyard', id), context.now);
 
+function overlapHa(one: Boundary, other: Boundary): number {
+  // Two that are each simple enough may still cross too often to clip.
+  if (findCrossings([...pathsOf(one), ...pathsOf(other)]).tooIntricate)
+    throw new Refusal('boundary_intricate');
+  return hectares(sharedLand(one, other));
+}
+
 /** Other leases, approved or asked for, on the ground that this one asks for. */
 export async function overlapsOf(
   context: Context,
@@ -146,10 +155,10 @@ export async function overlapsOf(
         leaseNo: other.site.number,
         ownerName: other.ownerName,
         status: stateOf(terms),
-        overlapHa: hectares(sharedLand(boundary!, terms.boundary!)),
+        overlapHa: overlapHa(boundary!, terms.boundary!),
         boundary: terms.boundary!,
       }))
-      .filter(({ overlapHa }) => overlapHa > 0)
+      .filter(overlap => overlap.overlapHa > 0)
       .slice(0, 1)
   );
   return { items, nextCursor: null };

@@ -1,7 +1,8 @@
 import type { Mineral } from '@mining-permits/contract/enums';
 import { sql } from 'drizzle-orm';
 import { newId } from '../db/columns';
-import { bulkInsert, statement } from '../db/prepared';
+import { bulkInsert } from '../db/bulkInsert';
+import { statement } from '../db/prepared';
 import type { Db } from '../db/store';
 import { balances, stockEntries } from '../db/tables/stock';
 import { Refusal } from '../refusal';

@@ -25,6 +25,13 @@ it('answers an unknown or malformed address with a refusal', async () => {
   expect((await server.as().try.get('/%zz')).body.code).toBe('bad_request');
 });
 
+it("gives the app's own links its content security policy", async () => {
+  const { headers } = await server
+    .app()
+    .inject({ url: '/permits/1', headers: { accept: 'text/html' } });
+  expect(headers['content-security-policy']).toContain("script-src 'self'");
+});
+
 it('describes every route in the OpenAPI document', async () => {
   const { paths } = await server.as().get('/openapi.json');
   for (const { method, url } of server.app().accessRules) {

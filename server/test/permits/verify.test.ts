@@ -80,7 +80,7 @@ it('calls a QR not genuine when any character is changed, or another key signed 
     `${qrPayload}\n`,
     `https://permits.example/${id}`,
     '\u0000',
-    qrPayloadFor(generateKeyPairSync('ed25519').privateKey, id),
+    await qrPayloadFor(generateKeyPairSync('ed25519').privateKey, id),
   ].filter(qr => qr !== qrPayload);
   for (const verdict of await Promise.all(
     forgeries.map(qr => verify({ qr }))
@@ -93,7 +93,7 @@ it('calls a QR not genuine when any character is changed, or another key signed 
 });
 
 it('finds nothing for an unknown id, number or plate', async () => {
-  const qr = qrPayloadFor(server.services().keys.qrKey, randomUUID());
+  const qr = await qrPayloadFor(server.services().keys.qrKey, randomUUID());
   for (const query of [
     { qr },
     { number: 'eMM11-AGR-2027-1' },

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { formOf } from '../harness/forms';
 import { BANDA, permitFrom, squareAround } from '../harness/people';
 import { useServer } from '../harness/server';
 
@@ -61,6 +62,18 @@ it('lets no permit come from a site added later until it is approved', async () 
       location: { lat: 80.3, lng: 25.4 },
     })
   ).rejects.toThrow('coordinates_swapped');
+});
+
+it('measures a boundary whatever area is stated, and refuses pillars that were cut short', async () => {
+  const lessee = await server.people.lessee({ lease: { areaHa: 2 } });
+  expect(lessee.site).toMatchObject({
+    areaHa: 2,
+    measuredHa: expect.closeTo(111.4, 1),
+  });
+  const file = `25.47 80.33\n25.47 80.34\n25.48 80.34${' '.repeat(1_100_000)}\n25.48 80.33`;
+  expect(
+    (await lessee.try.post('/leases/boundary', formOf({ file }))).status
+  ).toBe(413);
 });
 
 it('shows the approving officer how much of another lease is overlapped', async () => {

@@ -1,10 +1,7 @@
-import type { KeyObject } from 'node:crypto';
 import { toKg } from '@mining-permits/contract/quantities';
 import { HOUR_MS } from '@mining-permits/contract/time';
-import { newId } from '../../db/columns';
 import { checkLoad } from '../../market/loads';
 import { entryFor, type Entry } from '../../stock/ledger';
-import { qrPayloadFor } from '../qr';
 import type { NamedPermit } from '../view';
 import type { IssueFacts, IssueRequest, LastTrip } from './facts';
 import {
@@ -24,15 +21,19 @@ export interface Draft {
   order: IssueFacts['order'];
 }
 
+/** A vehicle's permits sort by time and id, and processes' clocks differ a little. */
+const sortingAfter = (last: LastTrip | null, id: string, now: Date): Date =>
+  last
+    ? new Date(Math.max(+now, +last.issuedAt + (id < last.id ? 1 : 0)))
+    : now;
+
 /** Runs the checks in their fixed order; the first to fail is the message. */
 export function draftPermit(
   request: IssueRequest,
   facts: IssueFacts,
-  now: Date,
-  qrKey: KeyObject
+  now: Date
 ): Draft {
-  const { actor, input } = request;
-  const id = newId();
+  const { actor, input, id, qrPayload } = request;
   const qtyKg = toKg(input.qtyTonnes);
 
   const source = usableSource(request, facts, now);
@@ -54,8 +55,7 @@ export function draftPermit(
   else checkReceiver(request, facts);
 
   const loadingPoint = input.loadingPoint ?? source.location;
-  // A vehicle's permits keep their order when processes' clocks differ a little.
-  const issuedAt = new Date(Math.max(+now, +(facts.lastTrip?.issuedAt ?? 0)));
+  const issuedAt = sortingAfter(facts.lastTrip, id, now);
   const permit = {
     id,
     number: '',
@@ -82,7 +82,7 @@ export function draftPermit(
     otherPassNo: input.otherPassNo ?? null,
     issuedAt,
     validUntil: new Date(issuedAt.getTime() + input.validityHours * HOUR_MS),
-    qrPayload: qrPayloadFor(qrKey, id),
+    qrPayload,
     ...UNTRAVELLED,
   };
   return { permit, dispatch, endedTrip, order };

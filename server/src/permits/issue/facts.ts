@@ -23,6 +23,9 @@ import type { PermitRow, Trip } from '../state';
 export interface IssueRequest {
   actor: Actor;
   input: NewPermit;
+  /** The permit's, if it is issued. They are made before any lock is taken. */
+  id: string;
+  qrPayload: string;
 }
 
 export type LastTrip = Trip &

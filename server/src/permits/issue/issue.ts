@@ -1,22 +1,25 @@
 import type { Language } from '@mining-permits/contract/enums';
 import type { PermitDetail } from '@mining-permits/contract/schemas/permits';
 import { recordActs } from '../../db/audit';
+import { newId } from '../../db/columns';
 import { batched } from '../../db/batched';
 import {
   recallAnswers,
   rememberAnswers,
   type Ticket,
 } from '../../db/idempotency';
-import { bulkInsert, hotTransaction } from '../../db/prepared';
+import { bulkInsert } from '../../db/bulkInsert';
+import { hotTransaction } from '../../db/prepared';
 import type { Db } from '../../db/store';
 import { permits } from '../../db/tables/permits';
 import { recountLoads } from '../../market/loads';
 import { outcomeOf, Refusal } from '../../refusal';
-import type { Services } from '../../services';
+import type { Clock, Services } from '../../services';
 import { saveEntries } from '../../stock/ledger';
 import { updatePermit } from '../endings';
 import { countTowardsCaps } from '../leaseYears';
 import { actionsFor } from '../powers';
+import { qrPayloadFor } from '../qr';
 import { unloading } from '../state';
 import { issuing, presentStep } from '../timeline';
 import { presentPermit } from '../view';
@@ -88,7 +91,7 @@ async function saveAll(
 async function issueAll(
   tx: Db,
   jobs: IssueJob[],
-  { clock, keys }: Services
+  clock: Clock
 ): Promise<(PermitDetail | Refusal)[]> {
   const [outcomes, plates] = await Promise.all([
     recallAnswers<PermitDetail>(
@@ -114,8 +117,7 @@ async function issueAll(
           ? { ...job, input: { ...job.input, endsPreviousTrip: false } }
           : job,
         justIssued ? { ...stored, lastTrip: justIssued.permit } : stored,
-        now,
-        keys.qrKey
+        now
       )
     );
     if (draft instanceof Refusal) outcomes[index] = draft;
@@ -135,10 +137,19 @@ async function issueAll(
  * Issues permits by group commit. A batch holds one request for each issuer,
  * so only vehicles and number sequences are shared within it.
  */
-export const permitIssuer = (
-  services: Services
-): ((job: IssueJob) => Promise<PermitDetail>) =>
-  batched<IssueJob, PermitDetail>(
-    jobs => hotTransaction(services.store, tx => issueAll(tx, jobs, services)),
+export function permitIssuer({
+  store,
+  clock,
+  keys,
+}: Services): (
+  job: Omit<IssueJob, 'id' | 'qrPayload'>
+) => Promise<PermitDetail> {
+  const issue = batched<IssueJob, PermitDetail>(
+    jobs => hotTransaction(store, tx => issueAll(tx, jobs, clock)),
     { keyOf: job => job.actor.id }
   );
+  return async job => {
+    const id = newId();
+    return issue({ ...job, id, qrPayload: await qrPayloadFor(keys.qrKey, id) });
+  };
+}

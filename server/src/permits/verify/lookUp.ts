@@ -45,7 +45,7 @@ export async function lookUp(
   if ([qr, number, vehicle].filter(Boolean).length !== 1) {
     throw new Refusal('verify_needs_one');
   }
-  if (qr) return { via: 'qr', permitId: permitIdIn(qrKey, qr) };
+  if (qr) return { via: 'qr', permitId: await permitIdIn(qrKey, qr) };
 
   const isOfficer = hasRole(actor, OFFICERS);
   if (vehicle && !isOfficer) throw new Refusal('verify_plate_officers_only');

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { newId } from '../../db/columns';
-import { bulkInsert, statement } from '../../db/prepared';
+import { bulkInsert } from '../../db/bulkInsert';
+import { statement } from '../../db/prepared';
 import type { Db } from '../../db/store';
 import { permits } from '../../db/tables/permits';
 import { alerts } from '../../db/tables/surveillance';

@@ -61,7 +61,9 @@ const span = (length: number): SQL =>
   sql.raw(`interval '${length} milliseconds'`);
 
 const permitWhere = (condition: SQL, order: SQL): SQL => sql`(
-  select issued_at, valid_until, json_build_array(
+  select issued_at, valid_until,
+    least(valid_until, cancelled_at, unloaded_at, delivered_at) > asked.at as live,
+    json_build_array(
     id, qty_kg, ${ms('issued_at')}, ${ms('valid_until')}, ${ms('cancelled_at')},
     void_reason is not null, ${ms('least(unloaded_at, delivered_at)')},
     scanned_at is not null, load_lat, load_lng, dest_lat, dest_lng,
@@ -87,7 +89,7 @@ const selectHistories = statement<{
   select json_agg(json_build_array(earlier.facts, later.facts,
     ${seenWhere(
       sql`captured_at <= asked.at and captured_at >= least(asked.at - ${span(CLONE_WINDOW_MS)},
-        case when earlier.valid_until > asked.at then earlier.issued_at - ${span(CLOCK_DRIFT_MS)} end)`,
+        case when earlier.live then earlier.issued_at - ${span(CLOCK_DRIFT_MS)} end)`,
       sql`desc`
     )} ||
     ${seenWhere(
@@ -102,7 +104,7 @@ const selectHistories = statement<{
   ) as asked
   left join lateral ${permitWhere(sql`issued_at <= asked.at`, sql`desc`)} as earlier on true
   left join lateral ${permitWhere(
-    sql`issued_at > asked.at and issued_at <= asked.at + ${span(CLOCK_DRIFT_MS)}`,
+    sql`earlier.live is not true and issued_at > asked.at and issued_at <= asked.at + ${span(CLOCK_DRIFT_MS)}`,
     sql`asc`
   )} as later on true`);
 

@@ -7,7 +7,8 @@ import {
   type Ticket,
 } from '../../db/idempotency';
 import { lockPlates } from '../../db/locks';
-import { anyOf, bulkInsert, hotTransaction, prepared } from '../../db/prepared';
+import { bulkInsert } from '../../db/bulkInsert';
+import { anyOf, hotTransaction, prepared } from '../../db/prepared';
 import type { Db } from '../../db/store';
 import { checkpointEvents } from '../../db/tables/surveillance';
 import type { Refusal } from '../../refusal';

@@ -54,7 +54,7 @@ export const siteDetails = (site: Site): Partial<Details> => ({
         number: site.leaseNo,
         mineral: site.mineral,
         annualCapTonnes: String(site.annualCapTonnes),
-        boundary: { boundary: site.boundary, areaHa: site.areaHa },
+        boundary: { boundary: site.boundary, areaHa: site.measuredHa },
       }
     : { number: site.licenceNo, location: placeAt(site.location) }),
 });

@@ -58,7 +58,7 @@ export function useTerms(): (
       {
         icon: 'resize',
         label: t('sites.area'),
-        value: t('sites.hectares', { value: formatNumber(terms.areaHa) }),
+        value: t('sites.hectares', { value: formatNumber(terms.measuredHa) }),
       },
       {
         icon: 'speedometer',

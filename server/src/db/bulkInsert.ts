@@ -1,0 +1,46 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { statement } from './prepared';
+import type { Db } from './store';
+
+const quoted = (text: string): string => `"${text.replace(/["\\]/g, '\\$&')}"`;
+
+/** How a value of a SQL type is written in an array literal. */
+function writerFor(type: string): (value: never) => string {
+  if (type === 'jsonb') return (value: object) => quoted(JSON.stringify(value));
+  if (type.startsWith('timestamp')) return (value: Date) => value.toISOString();
+  return type === 'text' ? quoted : String;
+}
+
+/**
+ * Inserts any number of rows through one prepared statement, an array for each
+ * column. Column defaults do not apply, serials aside, so a row carries its own
+ * id. `suffix` may hold ON CONFLICT and RETURNING clauses.
+ */
+export function bulkInsert<Table extends PgTable, Returned = never>(
+  table: Table,
+  suffix: SQL = sql``
+): (db: Db, rows: Table['$inferInsert'][]) => Promise<Returned[]> {
+  const columns = Object.entries(getTableColumns(table))
+    .map(([key, column]) => ({ key, type: column.getSQLType() }))
+    .filter(({ type }) => !type.endsWith('serial'))
+    .map(column => ({ ...column, write: writerFor(column.type) }));
+  const names = columns.map(({ key }) => `"${toSnakeCase(key)}"`);
+  const arrays = columns.map(
+    ({ key, type }) => sql`${sql.placeholder(key)}::text::${sql.raw(type)}[]`
+  );
+  const insert = statement<Returned>(sql`
+    insert into ${table} (${sql.raw(names.join())})
+    select * from unnest(${sql.join(arrays, sql`, `)}) ${suffix}`);
+
+  return async (db, rows: Record<string, unknown>[]) => {
+    if (rows.length === 0) return [];
+    const literals: Record<string, string> = {};
+    for (const { key, write } of columns) {
+      literals[key] =
+        `{${rows.map(row => (row[key] == null ? 'NULL' : write(row[key] as never))).join()}}`;
+    }
+    return insert(db, literals);
+  };
+}
