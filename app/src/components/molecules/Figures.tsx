@@ -4,7 +4,7 @@ import { Column, Row } from '../atoms/Layout';
 import { Text } from '../atoms/Text';
 
 /** The percentage of the row that the columns share equally. */
-const EVEN_SHARE = 78;
+const EVEN_SHARE = 66;
 
 export interface Figure {
   value: string;
@@ -27,7 +27,7 @@ export function Figures({
     minWidth: `${EVEN_SHARE / figures.length}%`,
   } as const;
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" gap="lg">
       {figures.map(({ value, label, tone }) => (
         <Column key={label} gap="none" style={column}>
           <Text

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   offline: { backgroundColor: colors.cautionWash },
   toast: {
     position: 'absolute',
-    top: space.xs,
+    top: sizes.bar + space.xs,
     width: '100%',
     maxWidth: sizes.readable,
     alignSelf: 'center',
