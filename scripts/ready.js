@@ -11,7 +11,9 @@ const changedAt = path =>
   statSync(join(root, path), { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
 const filesIn = folder =>
-  readdirSync(join(root, folder), { recursive: true }).map(file => join(folder, file));
+  readdirSync(join(root, folder), { recursive: true }).map(file =>
+    join(folder, file)
+  );
 
 function refresh(outputs, inputs, command) {
   const madeAt = Math.min(...outputs.map(changedAt));

@@ -36,7 +36,6 @@ export const STOCK_ENTRY_KINDS = [
   'dispatch',
   'adjustment',
 ] as const;
-export type StockEntryKind = (typeof STOCK_ENTRY_KINDS)[number];
 
 export const PERMIT_TYPES = ['eMM11', 'eFormC', 'ISTP'] as const;
 export type PermitType = (typeof PERMIT_TYPES)[number];
@@ -119,7 +118,6 @@ export type WatchReason = (typeof WATCH_REASONS)[number];
 
 /** Which alerts an officer is told about as they happen. */
 export const ALERT_NOTICES = ['all', 'high', 'none'] as const;
-export type AlertNotice = (typeof ALERT_NOTICES)[number];
 
 export const DOCUMENT_KINDS = [
   'lease',

@@ -121,12 +121,10 @@ test('on a desktop the map stands beside the list, and a marker finds its row', 
     district: 'Hamirpur',
     location: { lat: 25.6, lng: 79.57 },
   });
-  await app
-    .as(far.key)
-    .post('/checkpoint-events', {
-      vehicleRegNo: 'UP91ZZ0001',
-      capturedAt: hoursAgo(5),
-    });
+  await app.as(far.key).post('/checkpoint-events', {
+    vehicleRegNo: 'UP91ZZ0001',
+    capturedAt: hoursAgo(5),
+  });
   await reportAll(strangers(25, 'B'));
   await report('UP91ZZ0002');
   const page = await app.open(officer, { viewport: DESKTOP });

@@ -19,7 +19,6 @@ export const common = {
   mobile: { en: 'Mobile number', hi: 'मोबाइल नंबर' },
   name: { en: 'Name', hi: 'नाम' },
   noMatches: { en: 'Nothing matches', hi: 'कुछ नहीं मिला' },
-  notNow: { en: 'Not now', hi: 'अभी नहीं' },
   quantity: { en: 'Quantity', hi: 'मात्रा' },
   reason: { en: 'Reason', hi: 'कारण' },
   retry: { en: 'Try again', hi: 'फिर कोशिश करें' },

@@ -1,6 +1,5 @@
 interface DriverError {
   code?: string;
-  constraint?: string;
   message?: string;
 }
 
@@ -14,10 +13,6 @@ export const isDeadlock = (error: unknown): boolean =>
 /** A value that PostgreSQL cannot hold, such as a date in the year zero. */
 export const isBadValue = (error: unknown): boolean =>
   /^22...$/.test(driverError(error).code ?? '');
-
-export const breaksUnique = (error: unknown, constraint: string): boolean =>
-  driverError(error).code === '23505' &&
-  driverError(error).constraint === constraint;
 
 const OUTAGE_CODE =
   /^(08...|53...|57P0.|58030|ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;

@@ -13,14 +13,12 @@ describe('on a fresh install', () => {
 
   it('limits guesses at the set-up code, and makes one admin', async () => {
     const setUp = (code, mobile = '9876543210') =>
-      fresh
-        .as()
-        .try.post('/auth/setup', {
-          code,
-          name: 'Admin',
-          mobile,
-          password: PASSWORD,
-        });
+      fresh.as().try.post('/auth/setup', {
+        code,
+        name: 'Admin',
+        mobile,
+        password: PASSWORD,
+      });
     const { setupCode } = fresh.services().keys;
     for (let guess = 0; guess < 10; guess++)
       expect(await codeOf(setUp('1'))).toBe('wrong_setup_code');
@@ -125,13 +123,11 @@ it('honours a reset code once, within a day, and not after a promotion', async (
     (await admin.post(`/users/${citizen.id}/reset-code`)).code;
   const reset = async code =>
     (
-      await server
-        .as()
-        .try.post('/auth/reset-password', {
-          mobile: citizen.mobile,
-          code,
-          password: 'something new',
-        })
+      await server.as().try.post('/auth/reset-password', {
+        mobile: citizen.mobile,
+        code,
+        password: 'something new',
+      })
     ).status;
   const code = await issue();
   expect([await reset(code), await reset(code)]).toEqual([200, 403]);

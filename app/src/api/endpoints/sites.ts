@@ -1,4 +1,6 @@
 import type { SiteKind } from '@mining-permits/contract/enums';
+import { MAX_PAGE_SIZE } from '@mining-permits/contract/limits';
+import type { Role } from '@mining-permits/contract/roles';
 import type { Page, Paging } from '@mining-permits/contract/schemas/common';
 import type {
   BoundaryReading,
@@ -23,6 +25,11 @@ const at = (kind: SiteKind, id?: string): string =>
 export const sitesApi = {
   list: (kind: SiteKind, paging: Paging) =>
     api.get<Page<Site>>(at(kind), paging),
+  /** A lessee's leases, or a stockist's stockyards. */
+  own: (role: Role | null) =>
+    api.get<Page<Site>>(at(role === 'lessee' ? 'lease' : 'stockyard'), {
+      limit: MAX_PAGE_SIZE,
+    }),
   one: (kind: SiteKind, id: string) => api.get<Site>(at(kind, id)),
   /** Adds a site or, given its id, asks to change its terms. */
   save: (

@@ -8,7 +8,7 @@ import {
   filingsApi,
   type Move,
 } from '../../api/endpoints/services';
-import { stockApi } from '../../api/endpoints/stock';
+import { sitesApi } from '../../api/endpoints/sites';
 import { useUser } from './useSession';
 import { type PagedList, usePagedList } from './usePagedList';
 import { useWrite, type Write } from './useWrite';
@@ -53,11 +53,12 @@ export const useMoveFiling = <Kind extends FilingKind>(
 
 /** The user's approved leases or stockyards, those that have ended too. */
 export function useRenewableSites(): UseQueryResult<(Lease | Stockyard)[]> {
-  const list =
-    useUser().role === 'lessee' ? stockApi.leases : stockApi.stockyards;
+  const { role } = useUser();
   return useQuery({
     queryKey: ['sites', 'renewable'],
     queryFn: async () =>
-      (await list()).items.filter(({ status }) => status === 'approved'),
+      (await sitesApi.own(role)).items.filter(
+        ({ status }) => status === 'approved'
+      ),
   });
 }

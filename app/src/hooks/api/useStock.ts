@@ -10,6 +10,7 @@ import type {
   StockEntry,
 } from '@mining-permits/contract/schemas/stock';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { sitesApi } from '../../api/endpoints/sites';
 import { stockApi } from '../../api/endpoints/stock';
 import { type PagedList, usePagedList } from './usePagedList';
 import { useUser } from './useSession';
@@ -55,9 +56,7 @@ export function useSources(): UseQueryResult<Source[]> {
     queryKey: [...STOCK_KEY, 'sources'],
     enabled: hasRole(user, SELLERS),
     queryFn: async () => {
-      const { items } = await (user.role === 'lessee'
-        ? stockApi.leases()
-        : stockApi.stockyards());
+      const { items } = await sitesApi.own(user.role);
       return items.filter(site => site.usable).map(sourceOf);
     },
   });
