@@ -2,7 +2,7 @@ import { StyledProvider } from '@gluestack-style/react';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { InteractionManager, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { queryClient } from './api/queryClient';
@@ -15,7 +15,12 @@ import { store } from './store';
 import { loadFonts } from './theme/fonts';
 import { gluestackConfig } from './theme/gluestack';
 
+const LIST_WORK_MS = 50;
+
 if (Platform.OS === 'web') {
+  // With no deadline, lists draw further rows only in an idle callback, which a
+  // busy browser may never grant.
+  InteractionManager.setDeadline(LIST_WORK_MS);
   i18n.on('languageChanged', language => {
     document.documentElement.lang = language;
   });
