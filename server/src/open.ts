@@ -6,6 +6,8 @@ import type { Api } from './http/api';
 import { OperatorError } from './refusal';
 import type { Clock, Services, Settings } from './services';
 
+const SWEEP_MS = 100;
+
 export interface ServerOptions extends Settings, StoreLocation {
   clock: Clock;
   logger: FastifyServerOptions['logger'];
@@ -41,7 +43,13 @@ export async function openServer({
       app,
       services,
       async close() {
-        await app.close();
+        // A connection that was busy at the start would be kept alive for over a
+        // minute after its answer.
+        const sweep = setInterval(
+          () => app.server.closeIdleConnections(),
+          SWEEP_MS
+        );
+        await app.close().finally(() => clearInterval(sweep));
         await store.close();
       },
     };
