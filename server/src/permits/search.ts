@@ -10,9 +10,8 @@ import { and, eq, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { beyond, given, onDays } from '../db/paging';
 import { rowsOf } from '../db/prepared';
 import { permits, permitSequences } from '../db/tables/permits';
-import { vehicles } from '../db/tables/vehicles';
 import type { Actor, Context } from '../services';
-import { wherePlateHas } from '../vehicles/queries';
+import { platesWith, wherePlateHas } from '../vehicles/queries';
 import { whereUnexpired, type PermitRow } from './state';
 
 // One party's permits in one state lie in an index as a run, newest last, and
@@ -72,11 +71,7 @@ export async function findPermits(
 ): Promise<string[]> {
   const [parties, states] = [partiesOf(actor, query), storedStatesOf(query)];
   const plates = query.vehicle
-    ? await db
-        .select({ regNo: vehicles.regNo })
-        .from(vehicles)
-        .where(wherePlateHas(query.vehicle))
-        .limit(FEW_PLATES)
+    ? await platesWith(db, query.vehicle, FEW_PLATES)
     : undefined;
 
   const newest = sql`order by issued_at desc, id desc limit ${count}`;
@@ -93,7 +88,7 @@ export async function findPermits(
       ? [
           runs(
             sql`reg_no`,
-            plates.map(({ regNo }) => regNo),
+            plates,
             and(
               or(...parties),
               inArray(permits.state, states),

@@ -13,6 +13,7 @@ import {
   eq,
   exists,
   getTableColumns,
+  inArray,
   isNotNull,
   isNull,
   like,
@@ -22,6 +23,8 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { given, mapPage, pageOf } from '../db/paging';
+import { rowsOf } from '../db/prepared';
+import type { Db } from '../db/store';
 import { users } from '../db/tables/accounts';
 import { permits } from '../db/tables/permits';
 import { vehicles } from '../db/tables/vehicles';
@@ -30,6 +33,9 @@ import { found } from '../refusal';
 import type { Context } from '../services';
 
 const MATCHES_SHOWN = 8;
+const MATCHES_CONSIDERED = 100;
+/** The index knows nothing shorter, and reading all of it is slower than the table. */
+const TRIGRAM = 3;
 
 /** Any part of a plate, with or without its zeros, or a whole plate in any spelling. */
 export function wherePlateHas(
@@ -40,11 +46,29 @@ export function wherePlateHas(
   return part
     ? or(
         ...[...new Set([part, paddedPart(typed)])].map(spelling =>
-          like(sql`${column}`, `%${spelling}%`)
+          spelling.length < TRIGRAM
+            ? sql`strpos(${column}, ${spelling}) > 0`
+            : like(sql`${column}`, `%${spelling}%`)
         ),
         eq(sql`${column}`, plateKey(typed) ?? part)
       )
     : sql`false`;
+}
+
+/** Some registered plates that hold this part, in no order. */
+export async function platesWith(
+  db: Db,
+  typed: string,
+  limit: number
+): Promise<string[]> {
+  // Unless fenced off from the limit, a rare part is looked for row by row.
+  const rows = await rowsOf<{ plate: string }>(
+    db,
+    sql`
+    with hits as materialized (select reg_no as plate from ${vehicles} where ${wherePlateHas(typed)})
+    select plate from hits limit ${limit}`
+  );
+  return rows.map(({ plate }) => plate);
 }
 
 const selectVehicles = ({ db }: Context) =>
@@ -144,9 +168,12 @@ export async function findVehicles(
       .limit(MATCHES_SHOWN);
   // A whole plate comes first, ahead of longer ones that contain it.
   const whole = plateKey(q) ?? '';
+  const holdingPart = transporterId
+    ? given(q || undefined, wherePlateHas)
+    : inArray(vehicles.regNo, await platesWith(db, q, MATCHES_CONSIDERED));
   const [exact, partial] = await Promise.all([
     matching(eq(vehicles.regNo, whole)),
-    matching(transporterId && !q ? undefined : wherePlateHas(q)),
+    matching(holdingPart),
   ]);
   const items = [
     ...exact,
