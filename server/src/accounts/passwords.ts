@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { hash as digest, randomInt } from 'node:crypto';
 import { MIN_PASSWORD_LENGTH } from '@mining-permits/contract/limits';
 import type { ResetCode } from '@mining-permits/contract/schemas/accounts';
 import { DAY_MS } from '@mining-permits/contract/time';
@@ -10,7 +10,6 @@ import { given } from '../db/paging';
 import type { Db } from '../db/store';
 import { resetCodes, sessions, users } from '../db/tables/accounts';
 import { OperatorError, Refusal } from '../refusal';
-import { digestOf } from '../http/multipart';
 
 // Keyboards compose the same Devanagari letter in different ways.
 const composed = (password: string): string => password.normalize('NFKC');
@@ -49,8 +48,7 @@ export async function setPassword(
   );
 }
 
-const hashOfCode = (code: string): string =>
-  digestOf(Buffer.from(squeeze(code)));
+const hashOfCode = (code: string): string => digest('sha256', squeeze(code));
 
 /** Replaces any earlier code. */
 export async function issueResetCode(

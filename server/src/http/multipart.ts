@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { MAX_JSON_BYTES } from '@mining-permits/contract/limits';
 import type { FastifyRequest } from 'fastify';
 import { Refusal, tooLarge } from '../refusal';
@@ -37,5 +37,4 @@ export async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
   return bytes;
 }
 
-export const digestOf = (bytes: Buffer): string =>
-  createHash('sha256').update(bytes).digest('hex');
+export const digestOf = (bytes: Buffer): string => hash('sha256', bytes);
