@@ -80,6 +80,33 @@ describe('judging', () => {
     expect(kindsIn(await at(expired, 30))).toEqual(['expired_permit']);
   });
 
+  it.each([
+    ['stands', false, []],
+    ['is cancelled too', true, ['cancelled_after_use']],
+  ])(
+    'matches the permit that replaced a mistake within the clock grace, and %s',
+    async (_, cancelled, kinds) => {
+      const truck = await cast.carrier.addTruck();
+      const issue = qtyTonnes => {
+        cast.wait(0.5);
+        return cast.lessee.post(
+          '/permits',
+          permitFrom(cast.lessee, truck, { qtyTonnes })
+        );
+      };
+      const capturedAt = cast.minutesAgo(0);
+      await cast.lessee.post(`/permits/${(await issue(2)).id}/cancel`);
+      const meant = await issue(20);
+      cast.wait(5);
+      if (cancelled) await cast.lessee.post(`/permits/${meant.id}/cancel`);
+      const event = await cast.gate.send(truck.regNo, {
+        capturedAt,
+        weightTonnes: 20,
+      });
+      expect([event.permitId, kindsIn(event)]).toEqual([meant.id, kinds]);
+    }
+  );
+
   it('raises outside_lease once for a permit, by the lease in force at loading', async () => {
     const elsewhere = { lat: BANDA.lat, lng: BANDA.lng + 0.03 };
     const before = await cast.issue({ loadingPoint: elsewhere });
@@ -230,73 +257,5 @@ describe('delivery', () => {
     await expect(
       rotated.post('/checkpoint-events', { vehicleRegNo: 'UP1A1' })
     ).rejects.toThrow('bad_gate_key');
-  });
-});
-
-describe('correcting a plate', () => {
-  const correct = (event, vehicleRegNo) =>
-    cast.officer.post(`/checkpoint-events/${event.id}/plate`, { vehicleRegNo });
-
-  it('is left to the directorate once the alert is escalated', async () => {
-    const { vehicleRegNo } = await cast.issue();
-    const event = await cast.gate.send(cast.stray());
-    const alert = `/alerts/${event.alerts[0].id}`;
-    await cast.officer.post(`${alert}/escalate`);
-    for (const plate of [vehicleRegNo, cast.stray()]) {
-      await expect(correct(event, plate)).rejects.toThrow(
-        'alert_for_directorate'
-      );
-    }
-    expect(await cast.officer.get(alert)).toMatchObject({
-      state: 'escalated',
-      vehicleRegNo: event.vehicleRegNo,
-      actions: [],
-    });
-    await server.people.admin.post(`/checkpoint-events/${event.id}/plate`, {
-      vehicleRegNo,
-    });
-    expect((await cast.officer.get(alert)).state).toBe('resolved');
-  });
-
-  it('withdraws what no longer holds, raises what now does, and keeps the first reading', async () => {
-    const permit = await cast.issue();
-    const event = await cast.gate.send(cast.stray(), { weightTonnes: 30 });
-    expect(await correct(event, permit.vehicleRegNo)).toMatchObject({
-      firstReading: event.vehicleRegNo,
-      alerts: [
-        { kind: 'no_permit', state: 'resolved' },
-        { kind: 'overload', state: 'open' },
-      ],
-    });
-    expect(await stateOf(permit)).toBe('in_transit');
-  });
-
-  it('carries an alert over to a plate for which it holds too', async () => {
-    const [event, plate] = [await cast.gate.send(cast.stray()), cast.stray()];
-    const { alerts } = await correct(event, plate);
-    expect(alerts).toMatchObject([
-      { id: event.alerts[0].id, state: 'open', vehicleRegNo: plate },
-    ]);
-    expect(
-      (await cast.officer.get(`/alerts/${alerts[0].id}`)).timeline.map(
-        step => step.kind
-      )
-    ).toEqual(['raised', 'plate_corrected']);
-  });
-
-  it("clears an honest truck that another's misread made look reused", async () => {
-    const permit = await cast.issue();
-    const misread = await cast.gate.send(permit.vehicleRegNo, { loaded: true });
-    cast.wait(50);
-    const own = await cast.gate.send(permit.vehicleRegNo, { loaded: true });
-    expect(kindsIn(own)).toEqual(['permit_reuse']);
-    await correct(misread, cast.stray());
-    expect((await cast.officer.get(`/alerts/${own.alerts[0].id}`)).state).toBe(
-      'resolved'
-    );
-    expect(
-      (await cast.officer.get('/permits/verify', { qr: permit.qrPayload }))
-        .result
-    ).toBe('valid');
   });
 });

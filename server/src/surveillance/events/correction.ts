@@ -21,6 +21,7 @@ import { draftAlerts, raiseAlerts } from './consequences';
 import type { LeaseMap } from './leaseMap';
 import { getEvent, visibleEvent } from './queries';
 import { judgeAgain, lockForPlate, type Bench } from './replate';
+import { recountScans } from './scans';
 
 type Desk = Context & Bench & { plate: string };
 
@@ -173,6 +174,7 @@ export async function correctPlate(
   if (former.regNo !== plate) {
     await moveAlerts(desk, id);
     if (former.regNo) await reviewFormerPlate(desk, former);
+    if (former.isScan) await recountScans(context.db, former.permitId!);
     await context.db
       .update(eventPhotos)
       .set({ state: 'done' })

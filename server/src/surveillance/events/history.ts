@@ -18,7 +18,7 @@ export interface Seen extends Sighting {
 
 /** What is stored about a plate around one instant. */
 export interface History {
-  /** Its last permit issued by then, and its first just after. */
+  /** Its last permit issued by then, and the one that it got just after. */
   before: PermitFacts | null;
   after: PermitFacts | null;
   sightings: Seen[];
@@ -72,7 +72,7 @@ const permitWhere = (condition: SQL, order: SQL): SQL => sql`(
       where t.site_id = p.source_id and t.approved_at <= p.issued_at
       order by t.approved_at desc, t.id desc limit 1) end) as facts
   from ${permits} p where reg_no = asked.plate and ${condition}
-  order by issued_at ${order}, id ${order} limit 1)`;
+  order by ${order} limit 1)`;
 
 const seenWhere = (condition: SQL, order: SQL): SQL => sql`array(
   select json_build_array(id, ${ms('captured_at')}, lat, lng, checkpoint_id,
@@ -102,10 +102,11 @@ const selectHistories = statement<{
     from unnest(${sql.placeholder('plates')}::text[], ${sql.placeholder('times')}::float8[])
       with ordinality as given(plate, ms, position)
   ) as asked
-  left join lateral ${permitWhere(sql`issued_at <= asked.at`, sql`desc`)} as earlier on true
+  left join lateral ${permitWhere(sql`issued_at <= asked.at`, sql`issued_at desc, id desc`)} as earlier on true
   left join lateral ${permitWhere(
     sql`earlier.live is not true and issued_at > asked.at and issued_at <= asked.at + ${span(CLOCK_DRIFT_MS)}`,
-    sql`asc`
+    // One that was cancelled and issued again was a mistake, not the trip.
+    sql`cancelled_at desc nulls first, issued_at, id`
   )} as later on true`);
 
 const permitOf = (row: PermitTuple | null): PermitFacts | null =>

@@ -8,7 +8,7 @@ export const CLOCK_DRIFT_MS = 2 * MINUTE_MS;
 export const closedBy = (permit: PermitFacts, at: number): boolean =>
   (permit.cancelledAt ?? Infinity) <= at || (permit.endedAt ?? Infinity) <= at;
 
-/** Given the vehicle's last permit issued by `at`, and its first after. */
+/** Given the vehicle's last permit issued by `at`, and the one it got next. */
 export function matchPermit(
   at: number,
   before: PermitFacts | null,
