@@ -25,19 +25,25 @@ export interface Ticket {
   slot: string;
   secret: Buffer;
   fingerprint: string;
+  /** As release 0.1.0 stored it. Worked out only if the other does not match. */
+  fingerprintAsSent(): string;
 }
 
 export function ticketFor(
   callerId: string,
   key: string,
-  request: string
+  request: string,
+  asSent: string
 ): Ticket {
   const digest = hash('sha512', `${callerId} ${key}`, 'buffer');
   const secret = digest.subarray(0, 32);
+  const fingerprintOf = (text: string): string =>
+    hash('sha256', secret.toString('hex') + text, 'base64');
   return {
     secret,
     slot: digest.toString('base64url', 32, 50),
-    fingerprint: hash('sha256', secret.toString('hex') + request, 'base64'),
+    fingerprint: fingerprintOf(request),
+    fingerprintAsSent: () => fingerprintOf(asSent),
   };
 }
 
@@ -82,7 +88,8 @@ export async function recallAnswers<Answer>(
   return tickets.map(ticket => {
     const row = rows.find(({ slot }) => slot === ticket?.slot);
     if (!ticket || !row) return undefined;
-    return row.fingerprint === ticket.fingerprint
+    return row.fingerprint === ticket.fingerprint ||
+      row.fingerprint === ticket.fingerprintAsSent()
       ? unseal<Answer>(ticket, row.sealedAnswer)
       : new Refusal('idempotency_key_reused');
   });

@@ -11,6 +11,7 @@ import {
 import { Refusal } from '../refusal';
 import type { Context, Services } from '../services';
 import type { Api } from './api';
+import { canonicalJson } from './canonicalJson';
 
 interface WriteOptions {
   /** For the audit trail, where neither `:id` nor the answer's is the subject. */
@@ -43,9 +44,11 @@ const MAX_KEY_LENGTH = 200;
 export const languageOf = (request: FastifyRequest): Language =>
   /^hi\b/i.test(request.headers['accept-language'] ?? '') ? 'hi' : 'en';
 
+/** A multipart request names what it `sent`, and the `content` that it meant. */
 export function ticketOf(
   request: FastifyRequest,
-  digest = request.rawBody
+  sent = request.rawBody,
+  content: unknown = request.body ?? {}
 ): Ticket | undefined {
   const key = request.headers['idempotency-key'];
   if (typeof key !== 'string' || key === '') return undefined;
@@ -57,7 +60,12 @@ export function ticketOf(
   }
   // Before sign-in, only the mobile number tells callers apart.
   const { mobile = '' } = (request.body ?? {}) as { mobile?: string };
-  return ticketFor(request.callerId || mobile, key, `${request.url} ${digest}`);
+  return ticketFor(
+    request.callerId || mobile,
+    key,
+    `${request.url} ${canonicalJson(content)}`,
+    `${request.url} ${sent}`
+  );
 }
 
 function noteOf({ body, routeOptions }: FastifyRequest): string | undefined {
@@ -76,7 +84,7 @@ export function equipRequests(api: Api, { store, clock }: Services): void {
   api.decorateRequest('write', function <
     Answer extends object,
   >(this: FastifyRequest, action: AuditAction, work: (context: Context) => Promise<Answer>, options: WriteOptions = {}) {
-    const ticket = ticketOf(this, options.digest);
+    const ticket = ticketOf(this, options.digest, options.digest);
     return store.transaction(async tx => {
       const [earlier] = await recallAnswers<Answer>(tx, [ticket]);
       if (earlier instanceof Refusal) throw earlier;

@@ -41,10 +41,13 @@ export function gateEventRoutes(
     access: guard,
     rateLimit: { max: GATE_REQUESTS_PER_MINUTE },
   };
-  const senderOf = (request: FastifyRequest, digest?: string): Sender => ({
+  const senderOf = (
+    request: FastifyRequest,
+    ticket = ticketOf(request)
+  ): Sender => ({
     gate: guard.gateOf(request),
     language: languageOf(request),
-    ticket: ticketOf(request, digest),
+    ticket,
   });
 
   api.post(
@@ -66,11 +69,9 @@ export function gateEventRoutes(
         parts.get('event')?.toString(),
         parts.get('photo'),
       ];
-      return intake.one(
-        senderOf(request, `${json} ${photo && digestOf(photo)}`),
-        parseEvent(json),
-        photo
-      );
+      const [event, digest] = [parseEvent(json), photo && digestOf(photo)];
+      const ticket = ticketOf(request, `${json} ${digest}`, { event, digest });
+      return intake.one(senderOf(request, ticket), event, photo);
     }
   );
 
