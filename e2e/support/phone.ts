@@ -29,6 +29,16 @@ function withMoves(page) {
   const field = label => front().getByLabel(label, named(label));
   const press = name => front().getByRole('button', named(name)).click();
   const settle = () => page.evaluate(() => document.fonts.ready.then(() => {}));
+  /** What axe finds serious. Legacy mode, for pages without frames, is quicker. */
+  const violations = async () => {
+    const found = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    return found.violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  };
 
   return Object.assign(page, {
     front,
@@ -65,13 +75,8 @@ function withMoves(page) {
       await settle();
       await page.screenshot({ path: join(SCREENSHOTS, `${name}.png`) });
     },
-    async expectAccessible() {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const serious = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-      expect(serious).toEqual([]);
-    },
+    violations,
+    expectAccessible: async () => expect(await violations()).toEqual([]),
   });
 }
 
