@@ -70,6 +70,8 @@ export const sizes = {
   chart: 140,
   axis: 64,
   qr: 228,
+  /** At most, so that a long name leaves the next chip in view. */
+  chip: 260,
   /** Content is no wider than this, unless a screen asks to be `wide`. */
   readable: 640,
   wide: 1280,

@@ -65,6 +65,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
   chip: {
+    maxWidth: sizes.chip,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -12,7 +12,10 @@ export interface Figure {
   tone?: Tone;
 }
 
-/** Values over their labels, in columns that widen for a long number. */
+/**
+ * Values over their labels, in columns that widen for a long number. One that
+ * does not fit moves down whole, since a broken number would be misread.
+ */
 export function Figures({
   figures,
   large,
@@ -27,7 +30,7 @@ export function Figures({
     minWidth: `${EVEN_SHARE / figures.length}%`,
   } as const;
   return (
-    <Row align="flex-start" gap="lg">
+    <Row align="flex-start" gap="md" wrap>
       {figures.map(({ value, label, tone }) => (
         <Column key={label} gap="none" style={column}>
           <Text
