@@ -100,7 +100,7 @@ test('permits are filtered by state, type, date, plate and number', async () => 
   await page.enter({ From: '1/1/2020', To: '2/1/2020' });
   await page.press('Done');
   await findsNothing();
-  await page.press('State');
+  await page.press('Status');
   await page.press('Cancelled');
   await showsOnly(cancelled, kept);
 });

@@ -45,9 +45,10 @@ function labelsIn(language: Language): Labels {
     moment: at => formatMoment(new Date(at), language),
     duration: ms => {
       const total = Math.max(0, Math.floor(ms / MINUTE_MS));
-      const parts = { hours: Math.floor(total / 60), minutes: total % 60 };
-      if (parts.hours === 0) return t('common.minutes', parts);
-      return t(parts.minutes ? 'common.hoursMinutes' : 'common.hours', parts);
+      const minutes = t('common.minutes', { minutes: total % 60 });
+      if (total < 60) return minutes;
+      const hours = t('common.hours', { count: Math.floor(total / 60) });
+      return total % 60 ? `${hours} ${minutes}` : hours;
     },
   };
 }

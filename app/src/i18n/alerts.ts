@@ -36,7 +36,6 @@ export const alerts = {
     en: 'No alerts match these filters',
     hi: 'इन फ़िल्टर से कोई अलर्ट नहीं मिला',
   },
-  clearFilters: { en: 'Clear filters', hi: 'फ़िल्टर हटाएँ' },
 
   select: { en: 'Select', hi: 'चुनें' },
   selectShown: { en: 'Select all shown', hi: 'दिख रहे सभी चुनें' },

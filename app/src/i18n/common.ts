@@ -8,6 +8,7 @@ export const common = {
   back: { en: 'Back', hi: 'वापस' },
   cancel: { en: 'Cancel', hi: 'रद्द करें' },
   clear: { en: 'Clear', hi: 'साफ़ करें' },
+  clearFilters: { en: 'Clear filters', hi: 'फ़िल्टर हटाएँ' },
   close: { en: 'Close', hi: 'बंद करें' },
   details: { en: 'Details', hi: 'विवरण' },
   district: { en: 'District', hi: 'ज़िला' },
@@ -26,6 +27,7 @@ export const common = {
   saved: { en: 'Saved', hi: 'सहेज लिया' },
   search: { en: 'Search', hi: 'खोजें' },
   seeAll: { en: 'See all', hi: 'सभी देखें' },
+  status: { en: 'Status', hi: 'स्थिति' },
   timeline: { en: 'Timeline', hi: 'घटनाक्रम' },
   vehicle: { en: 'Vehicle', hi: 'वाहन' },
   lastRefreshed: {
@@ -48,11 +50,8 @@ export const common = {
   tonneUnit: { en: 't', hi: 'टन' },
   tonnes: { en: '{{value}} t', hi: '{{value}} टन' },
   minutes: { en: '{{minutes}} min', hi: '{{minutes}} मिनट' },
-  hours: { en: '{{hours}} h', hi: '{{hours}} घंटे' },
-  hoursMinutes: {
-    en: '{{hours}} h {{minutes}} min',
-    hi: '{{hours}} घंटे {{minutes}} मिनट',
-  },
+  hours_one: { en: '{{count}} h', hi: '{{count}} घंटा' },
+  hours_other: { en: '{{count}} h', hi: '{{count}} घंटे' },
   minerals: MINERAL_NAMES,
   roles: {
     citizen: { en: 'Citizen', hi: 'नागरिक' },

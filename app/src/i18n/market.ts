@@ -17,7 +17,6 @@ export const market = {
     en: 'No offer matches these filters',
     hi: 'इन फ़िल्टर से कोई ऑफ़र नहीं मिला',
   },
-  clearFilters: { en: 'Clear filters', hi: 'फ़िल्टर हटाएँ' },
   offerStates: {
     onSale: { en: 'On sale', hi: 'बिक्री पर' },
     paused: { en: 'Paused', hi: 'रुका हुआ' },
@@ -63,7 +62,6 @@ export const market = {
     hi: 'अभी कोई ढुलाई नहीं – कोई काम लें',
   },
   noOrderMatches: { en: 'No such orders', hi: 'ऐसा कोई ऑर्डर नहीं' },
-  state: { en: 'State', hi: 'स्थिति' },
   states: {
     placed: { en: 'Placed', hi: 'ऑर्डर दिया' },
     paid: { en: 'Paid', hi: 'भुगतान हुआ' },

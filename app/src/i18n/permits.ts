@@ -4,7 +4,6 @@ export const permits = {
   permit: { en: 'Permit', hi: 'परमिट' },
   number: { en: 'Permit number', hi: 'परमिट नंबर' },
   type: { en: 'Type', hi: 'प्रकार' },
-  state: { en: 'State', hi: 'स्थिति' },
   issuer: { en: 'Issuer', hi: 'जारीकर्ता' },
   receiver: { en: 'Receiver', hi: 'प्राप्तकर्ता' },
   destination: { en: 'Destination', hi: 'गंतव्य' },
@@ -62,7 +61,6 @@ export const permits = {
     en: 'No permits yet – one appears here when it is issued on your vehicle',
     hi: 'अभी कोई परमिट नहीं – आपकी गाड़ी पर जारी होते ही यहाँ दिखेगा',
   },
-  clearFilters: { en: 'Clear filters', hi: 'फ़िल्टर हटाएँ' },
   keptList: {
     en: 'Showing the permits saved on this phone',
     hi: 'इस फ़ोन में सहेजे परमिट दिख रहे हैं',

@@ -55,7 +55,6 @@ export const users = {
   title: { en: 'Users', hi: 'उपयोगकर्ता' },
   one: { en: 'User', hi: 'उपयोगकर्ता' },
   search: { en: 'Name or mobile number', hi: 'नाम या मोबाइल नंबर' },
-  status: { en: 'Status', hi: 'स्थिति' },
   states: {
     active: { en: 'Active', hi: 'सक्रिय' },
     pending: { en: 'Pending', hi: 'लंबित' },

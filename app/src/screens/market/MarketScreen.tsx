@@ -54,7 +54,7 @@ export function MarketScreen(): ReactElement {
               icon,
               message: t('market.noOfferMatches'),
               action: {
-                label: t('market.clearFilters'),
+                label: t('common.clearFilters'),
                 onPress: () => setFilters({}),
               },
             }

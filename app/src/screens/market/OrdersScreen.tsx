@@ -77,7 +77,7 @@ export function OrdersScreen({
             />
           ))}
           <FilterChip
-            label={t('market.state')}
+            label={t('common.status')}
             options={ORDER_STATES.map(value => ({
               value,
               label: t(`market.states.${value}`),

@@ -75,7 +75,7 @@ export function PermitFilters({
         {onlyChip('live')}
         {hasRole(user, RECEIVERS) && onlyChip('incoming')}
         <FilterChip
-          label={t('permits.state')}
+          label={t('common.status')}
           options={PERMIT_STATES.map(value => ({
             value,
             label: t(`permits.states.${value}`),

@@ -66,7 +66,7 @@ export function PermitsScreen({
               icon: 'search',
               message: t('common.noMatches'),
               action: {
-                label: t('permits.clearFilters'),
+                label: t('common.clearFilters'),
                 variant: 'secondary',
                 onPress: () => change(NO_FILTERS),
               },

@@ -32,7 +32,7 @@ export function UsersScreen({
             onChange={role => setQuery({ ...query, role })}
           />
           <FilterChip
-            label={t('users.status')}
+            label={t('common.status')}
             options={USER_STATUSES.map(value => ({
               value,
               label: t(`users.states.${value}`),

@@ -13,7 +13,7 @@ export function useEmptyQueue(clearFilters?: () => void): EmptyStateProps {
       icon: 'funnel-outline',
       message: t('alerts.noMatch'),
       action: {
-        label: t('alerts.clearFilters'),
+        label: t('common.clearFilters'),
         variant: 'secondary',
         onPress: clearFilters,
       },
