@@ -18,16 +18,8 @@ import {
   formatMoment,
   MINUTE_MS,
 } from '@mining-permits/contract/time';
-import { createInstance } from 'i18next';
 
 export type Params = Record<string, string | number | Date | null>;
-
-const i18n = createInstance();
-void i18n.init({
-  initAsync: false,
-  showSupportNotice: false,
-  interpolation: { escapeValue: false },
-});
 
 const TONNE = { en: 't', hi: 'टन' };
 
@@ -56,25 +48,20 @@ const formats: Record<string, (value: never, language: Language) => string> = {
   mineral: (mineral: Mineral, language) => MINERAL_NAMES[mineral][language],
   phrase: (key: PhraseKey, language) => PHRASES[key][language],
 };
-for (const [name, format] of Object.entries(formats)) {
-  i18n.services.formatter?.add(name, (value, language) =>
-    format(value as never, language as Language)
-  );
-}
+
+const BLANK = /\{\{(\w+)(?:, (\w+))?\}\}/g;
 
 export const say = (
   language: Language,
   key: PhraseKey,
   params?: Params
 ): string =>
-  params
-    ? i18n.services.interpolator.interpolate(
-        PHRASES[key][language],
-        params,
-        language,
-        {}
-      )
-    : PHRASES[key][language];
+  PHRASES[key][language].replace(BLANK, (_, name: string, format?: string) => {
+    const value = params?.[name] ?? '';
+    return format && value !== ''
+      ? formats[format]!(value as never, language)
+      : String(value);
+  });
 
 /** A phrase named `group.kind`, as `{kind, message}`. */
 export const remark = (

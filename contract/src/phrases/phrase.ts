@@ -1,7 +1,7 @@
 import type { Language } from '../enums';
 
 /**
- * One sentence in every language, with i18next placeholders. A placeholder
+ * One sentence in every language, with `{{name}}` placeholders. A placeholder
  * may name a format: `{{kg, tonnes}}`, `{{paise, rupees}}`, `{{key, plate}}`,
  * `{{at, moment}}`, `{{day, day}}`, `{{name, district}}`, `{{key, mineral}}`
  * or `{{key, phrase}}`.
