@@ -6,10 +6,13 @@ import type { Db } from './store';
 
 const quoted = (text: string): string => `"${text.replace(/["\\]/g, '\\$&')}"`;
 
+/** Sent as milliseconds, which both sides handle faster than a date's text. */
+const isInstant = (type: string): boolean => type.startsWith('timestamp');
+
 /** How a value of a SQL type is written in an array literal. */
 function writerFor(type: string): (value: never) => string {
   if (type === 'jsonb') return (value: object) => quoted(JSON.stringify(value));
-  if (type.startsWith('timestamp')) return (value: Date) => value.toISOString();
+  if (isInstant(type)) return (value: Date) => String(value.getTime());
   return type === 'text' ? quoted : String;
 }
 
@@ -28,11 +31,16 @@ export function bulkInsert<Table extends PgTable, Returned = never>(
     .map(column => ({ ...column, write: writerFor(column.type) }));
   const names = columns.map(({ key }) => `"${toSnakeCase(key)}"`);
   const arrays = columns.map(
-    ({ key, type }) => sql`${sql.placeholder(key)}::text::${sql.raw(type)}[]`
+    ({ key, type }) =>
+      sql`${sql.placeholder(key)}::text::${sql.raw(isInstant(type) ? 'float8' : type)}[]`
+  );
+  const values = columns.map(({ type }, index) =>
+    isInstant(type) ? `to_timestamp(${names[index]} / 1000)` : names[index]
   );
   const insert = statement<Returned>(sql`
     insert into ${table} (${sql.raw(names.join())})
-    select * from unnest(${sql.join(arrays, sql`, `)}) ${suffix}`);
+    select ${sql.raw(values.join())} from unnest(${sql.join(arrays, sql`, `)})
+      as given(${sql.raw(names.join())}) ${suffix}`);
 
   return async (db, rows: Record<string, unknown>[]) => {
     if (rows.length === 0) return [];
