@@ -32,17 +32,21 @@ async function* entriesOf(file: string): AsyncGenerator<[string, Buffer]> {
   }
 }
 
-/** Lets tables load in any order. Gives the SQL that finishes the load. */
+/** Lets tables load in any order, and leaves indexes till last. Gives the SQL that finishes the load. */
 async function loosen(tx: Db): Promise<string[]> {
-  const keys = await rowsOf<{ drop: string; add: string }>(
+  const deferred = await rowsOf<{ drop: string; add: string }>(
     tx,
     sql`
     select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
       format('alter table %s add constraint %I %s', conrelid::regclass, conname,
         pg_get_constraintdef(oid)) as add
-    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`
+    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace
+    union all
+    select format('drop index %s', oid::regclass), pg_get_indexdef(oid)
+    from pg_index join pg_class on oid = indexrelid
+    where not indisunique and relnamespace = current_schema()::regnamespace`
   );
-  for (const { drop } of keys) await tx.execute(sql.raw(drop));
+  for (const { drop } of deferred) await tx.execute(sql.raw(drop));
   const serials = await rowsOf<{ reset: string }>(
     tx,
     sql`
@@ -52,7 +56,7 @@ async function loosen(tx: Db): Promise<string[]> {
     where table_schema = current_schema() and column_default like 'nextval(%'`
   );
   return [
-    ...keys.map(({ add }) => add),
+    ...deferred.map(({ add }) => add),
     ...serials.map(({ reset }) => reset),
     'analyze',
   ];
