@@ -13,6 +13,8 @@ import type { Page } from '@mining-permits/contract/schemas/common';
 import { mobileKey, plainText } from '@mining-permits/contract/typing';
 import { and, eq, ilike, inArray, like, ne, or, type SQL } from 'drizzle-orm';
 import { cappedCount, given, mapPage, pageOf } from '../db/paging';
+import { containing, lookUpPart, whereFew } from '../db/search';
+import type { Db } from '../db/store';
 import { roleDocuments, users } from '../db/tables/accounts';
 import type { Context } from '../services';
 import { listLeases, listStockyards } from '../sites/queries';
@@ -27,10 +29,19 @@ import {
 
 const RECEIVERS_SHOWN = 10;
 
-const containing = (text: string): string =>
-  `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-
 const whereNamed = (typed: string): SQL => ilike(users.name, containing(typed));
+
+async function whereUserHas(db: Db, q: string): Promise<SQL | undefined> {
+  const digits = mobileKey(q) ?? plainText(q);
+  const lookUp = or(
+    lookUpPart(users.name, q, ilike),
+    lookUpPart(users.mobile, digits)
+  );
+  return (
+    (await whereFew(db, users.id, lookUp)) ??
+    or(whereNamed(q), like(users.mobile, containing(digits)))
+  );
+}
 
 export async function listUsers(
   { db, actor }: Context,
@@ -41,12 +52,7 @@ export async function listUsers(
     {
       where: and(
         whereOverseenBy(actor),
-        given(query.q, q =>
-          or(
-            whereNamed(q),
-            like(users.mobile, containing(mobileKey(q) ?? plainText(q)))
-          )
-        ),
+        query.q ? await whereUserHas(db, query.q) : undefined,
         given(query.role, role => eq(users.role, role)),
         given(query.status, status => eq(users.status, status)),
         given(query.district, district => eq(users.district, district)),

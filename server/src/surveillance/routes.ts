@@ -8,7 +8,7 @@ import { eventPhotos } from '../db/tables/surveillance';
 import type { Area } from '../http/api';
 import type { Services } from '../services';
 import { alertRoutes } from './alerts/alertRoutes';
-import { countOpenAlerts } from './alerts/lists';
+import { countOpenAlerts } from './alerts/counts';
 import { serveLiveAlerts } from './alerts/live';
 import { gateEventRoutes, officerEventRoutes } from './events/eventRoutes';
 import { eventIntake } from './events/intake';

@@ -1,4 +1,4 @@
-import { paddedPart, plateKey } from '@mining-permits/contract/plates';
+import { plateKey } from '@mining-permits/contract/plates';
 import { toTonnes } from '@mining-permits/contract/quantities';
 import { hasRole, OFFICERS } from '@mining-permits/contract/roles';
 import type { Page } from '@mining-permits/contract/schemas/common';
@@ -7,7 +7,6 @@ import type {
   VehicleMatch,
   VehicleQuery,
 } from '@mining-permits/contract/schemas/vehicles';
-import { squeeze } from '@mining-permits/contract/typing';
 import {
   and,
   eq,
@@ -16,60 +15,20 @@ import {
   inArray,
   isNotNull,
   isNull,
-  like,
-  or,
-  sql,
   type SQL,
-  type SQLWrapper,
 } from 'drizzle-orm';
 import { given, mapPage, pageOf } from '../db/paging';
-import { rowsOf } from '../db/prepared';
-import type { Db } from '../db/store';
+import { whereFew } from '../db/search';
 import { users } from '../db/tables/accounts';
 import { permits } from '../db/tables/permits';
 import { vehicles } from '../db/tables/vehicles';
 import { whereLive } from '../permits/state';
 import { found } from '../refusal';
 import type { Context } from '../services';
+import { lookUpPlatePart, platesWith, wherePlateHas } from './plateSearch';
 
 const MATCHES_SHOWN = 8;
 const MATCHES_CONSIDERED = 100;
-/** The index knows nothing shorter, and reading all of it is slower than the table. */
-const TRIGRAM = 3;
-
-/** Any part of a plate, with or without its zeros, or a whole plate in any spelling. */
-export function wherePlateHas(
-  typed: string,
-  column: SQLWrapper = vehicles.regNo
-): SQL | undefined {
-  const part = squeeze(typed);
-  return part
-    ? or(
-        ...[...new Set([part, paddedPart(typed)])].map(spelling =>
-          spelling.length < TRIGRAM
-            ? sql`strpos(${column}, ${spelling}) > 0`
-            : like(sql`${column}`, `%${spelling}%`)
-        ),
-        eq(sql`${column}`, plateKey(typed) ?? part)
-      )
-    : sql`false`;
-}
-
-/** Some registered plates that hold this part, in no order. */
-export async function platesWith(
-  db: Db,
-  typed: string,
-  limit: number
-): Promise<string[]> {
-  // Unless fenced off from the limit, a rare part is looked for row by row.
-  const rows = await rowsOf<{ plate: string }>(
-    db,
-    sql`
-    with hits as materialized (select reg_no as plate from ${vehicles} where ${wherePlateHas(typed)})
-    select plate from hits limit ${limit}`
-  );
-  return rows.map(({ plate }) => plate);
-}
 
 const selectVehicles = ({ db }: Context) =>
   db
@@ -113,12 +72,15 @@ export async function listVehicles(
   context: Context,
   query: VehicleQuery
 ): Promise<Page<Vehicle>> {
+  const few =
+    query.q &&
+    (await whereFew(context.db, vehicles.id, lookUpPlatePart(query.q)));
   const page = await pageOf(
     selectVehicles(context),
     {
       where: and(
         whereVisible(context),
-        given(query.q, wherePlateHas),
+        few || given(query.q, wherePlateHas),
         given(query.transporterId, id => eq(vehicles.transporterId, id)),
         given(query.only, only =>
           only === 'blocked'

@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { id, instant } from '../columns';
+import { shortParts } from '../search';
 
 export const users = pgTable(
   'users',
@@ -34,6 +35,8 @@ export const users = pgTable(
     index().on(table.district, table.id),
     index().on(table.status, table.id),
     index('users_name_part').using('gin', table.name.op('gin_trgm_ops')),
+    index('users_name_short_part').using('gin', shortParts(table.name)),
+    index('users_mobile_short_part').using('gin', shortParts(table.mobile)),
     index('users_mobile_part').using('gin', table.mobile.op('gin_trgm_ops')),
   ]
 );

@@ -17,6 +17,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import { id, instant, whole } from '../columns';
 
+export const WHOLE_HOURS_VALID = sql`floor(date_part('epoch', valid_until - issued_at) / 3600)`;
+
 /** The terms are fixed at issue; only what happened afterwards is added. */
 export const permits = pgTable(
   'permits',
@@ -65,7 +67,16 @@ export const permits = pgTable(
     voidReason: text(),
   },
   table => [
-    index().on(table.regNo, table.issuedAt, table.id),
+    // It ends in the state and parties, so that a search need not visit the rows.
+    index('permits_by_plate').on(
+      table.regNo,
+      table.issuedAt,
+      table.id,
+      table.state,
+      table.issuerId,
+      table.carrierId,
+      table.receiverId
+    ),
     index().on(table.issuedAt),
     index()
       .on(table.cancelledAt)
@@ -89,6 +100,9 @@ export const permits = pgTable(
       table.issuedAt,
       table.id
     ),
+    index('permits_by_validity')
+      .on(WHOLE_HOURS_VALID, table.issuedAt, table.id)
+      .where(sql`${table.state} in ('issued', 'in_transit')`),
     index('permits_by_type')
       .on(table.type, table.state, table.issuedAt, table.id)
       .where(sql`${table.type} <> 'eMM11'`),

@@ -23,6 +23,7 @@ import type { Evidence } from '../../surveillance/rules/facts';
 import type { Hint } from '../../surveillance/rules/hints';
 import type { StoredReason } from '../../surveillance/watch/ranking';
 import { id, instant, point } from '../columns';
+import { shortParts } from '../search';
 
 export const checkpoints = pgTable(
   'checkpoints',
@@ -141,6 +142,7 @@ export const alerts = pgTable(
       .on(table.resolvedAt)
       .where(sql`${table.resolvedAt} is not null`),
     index('alerts_plate_part').using('gin', table.regNo.op('gin_trgm_ops')),
+    index('alerts_short_part').using('gin', shortParts(table.regNo)),
   ]
 );
 

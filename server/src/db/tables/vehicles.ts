@@ -2,6 +2,7 @@ import { VEHICLE_CLASSES } from '@mining-permits/contract/enums';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from '../columns';
+import { shortParts } from '../search';
 import { users } from './accounts';
 
 /** What look-alike swaps and zero padding leave unchanged in a plate. */
@@ -37,5 +38,6 @@ export const vehicles = pgTable(
       .on(table.id)
       .where(sql`${table.blockReason} is not null`),
     index('vehicles_plate_part').using('gin', table.regNo.op('gin_trgm_ops')),
+    index('vehicles_short_part').using('gin', shortParts(table.regNo)),
   ]
 );

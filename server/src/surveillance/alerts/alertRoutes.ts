@@ -15,7 +15,8 @@ import { IdParams, PageOf } from '@mining-permits/contract/schemas/common';
 import type { Api } from '../../http/api';
 import { blockVehicle, moveAlert, resolveMany } from './actions';
 import { alertDetail } from './detail';
-import { countAlerts, groupAlerts, listAlerts } from './lists';
+import { countAlerts } from './counts';
+import { groupAlerts, listAlerts } from './lists';
 
 const config = { access: OFFICERS };
 const onAlert = { params: IdParams, response: { 200: Alert } };

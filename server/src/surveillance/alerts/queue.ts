@@ -5,29 +5,19 @@ import {
   type AlertKind,
   type AlertState,
 } from '@mining-permits/contract/enums';
-import { MAX_COUNT } from '@mining-permits/contract/limits';
 import type { AlertFilters } from '@mining-permits/contract/schemas/alerts';
-import { and, sql, type SQL } from 'drizzle-orm';
-import { given } from '../../db/paging';
-import { rowsOf } from '../../db/prepared';
-import { alerts } from '../../db/tables/surveillance';
+import { sql, type SQL } from 'drizzle-orm';
+import { MAX as LAST_ID } from 'uuid';
 import { Refusal } from '../../refusal';
 import type { Context } from '../../services';
-import { wherePlateHas } from '../../vehicles/queries';
-import { districtShown } from '../district';
 import { RULES } from '../rules/index';
-
-// The alerts of one state, kind and hintedness lie in an index as one run,
-// newest last. Every list and count reads the ends of a few such runs, so its
-// cost does not depend on how many alerts there are.
-
-/** A plate search with fewer hits than this is answered from those hits alone. */
-const FEW_HITS = 500;
+import { poolFor } from './pool';
 
 /** The queue's order: severity, then unhinted first. Within a tier, newest. */
 const TIERS = SEVERITIES.flatMap(severity =>
   [false, true].map(hinted => ({ severity, hinted }))
 );
+const NEWEST = sql`order by created_at desc, id desc`;
 
 export const statesOf = ({ state }: AlertFilters): AlertState[] =>
   ALERT_STATES.filter(
@@ -41,123 +31,61 @@ export const kindsOf = ({ kind, severity }: AlertFilters): AlertKind[] =>
       (!kind || one === kind) && (!severity || RULES[one].severity === severity)
   );
 
-/** Builds a query over `cell`, every pair of these states and kinds. */
-type Runs = (
-  states: readonly AlertState[],
-  kinds: readonly AlertKind[],
-  query: (run: SQL) => SQL
-) => SQL;
-
-async function runsFor(
-  { db, actor }: Context,
-  { vehicle, district }: AlertFilters
-): Promise<Runs> {
-  const inDistrict = given(
-    districtShown(actor, district),
-    name => sql`district = ${name}`
-  );
-  const onPlate = given(vehicle, part => wherePlateHas(part, sql`reg_no`));
-  const hits =
-    onPlate &&
-    (await rowsOf<{ id: string }>(
-      db,
-      sql`select id from ${alerts} where ${and(onPlate, inDistrict)} limit ${FEW_HITS}`
-    ));
-  const few =
-    hits && hits.length < FEW_HITS ? hits.map(({ id }) => id) : undefined;
-  const pool = few
-    ? sql`materialized (select * from ${alerts} where id = any(${sql.param(few)}::uuid[]))`
-    : sql`not materialized (select * from ${alerts} where ${and(onPlate, inDistrict) ?? sql`true`})`;
-  return (states, kinds, query) => sql`
-    with pool as ${pool}, cell as (
-      select * from unnest(${sql.param(states)}::text[]) as state,
-        unnest(${sql.param(kinds)}::text[]) as kind)
-    ${query(sql`pool where pool.state = cell.state and pool.kind = cell.kind`)}`;
-}
-
 export interface Place {
+  tier: number;
+  at: string;
   id: string;
-  regNo: string;
-  kind: AlertKind;
-  /** Names this place in the queue. */
-  cursor: string;
 }
 
-const CURSOR = /^([0-3])_(\d{1,15})_([0-9a-f-]{36})$/;
+export const cursorOf = ({ tier, at, id }: Place): string =>
+  `${tier}_${+new Date(at)}_${id}`;
 
-/** The next `count` alerts of the queue. */
-export async function queuePlaces(
+function placeAt(cursor?: string): Place {
+  if (!cursor) return { tier: 0, at: 'infinity', id: LAST_ID };
+  const [, tier, ms, id] =
+    /^([0-3])_(\d{1,15})_([0-9a-f-]{36})$/.exec(cursor) ?? [];
+  if (!id) throw new Refusal('bad_cursor');
+  return { tier: Number(tier), at: new Date(Number(ms)).toISOString(), id };
+}
+
+/** Some `columns` of the next `count` alerts of the queue. */
+export async function queueHead<Row>(
   context: Context,
   filters: AlertFilters,
+  columns: SQL,
   count: number,
   cursor?: string
-): Promise<Place[]> {
-  const [, firstTier = '0', ms, id] = CURSOR.exec(cursor ?? '') ?? [];
-  if (cursor && !id) throw new Refusal('bad_cursor');
-  const runs = await runsFor(context, filters);
-  const places: Place[] = [];
-  for (
-    let tier = Number(firstTier);
-    tier < TIERS.length && places.length < count;
-    tier++
-  ) {
-    const { severity, hinted } = TIERS[tier]!;
+): Promise<Row[]> {
+  const start = placeAt(cursor);
+  const pool = await poolFor(context, filters);
+  const states = statesOf(filters);
+  const tiers = TIERS.map(({ severity, hinted }, tier) => {
     const kinds = kindsOf(filters).filter(
       kind => RULES[kind].severity === severity
     );
-    const beyond =
-      id && tier === Number(firstTier)
-        ? sql`and (created_at, id) < (${new Date(Number(ms)).toISOString()}, ${id})`
-        : sql``;
-    const newest = sql`order by created_at desc, id desc limit ${count - places.length}`;
-    const rows = await rowsOf<Omit<Place, 'cursor'> & { at: string }>(
-      context.db,
-      runs(
-        statesOf(filters),
-        kinds,
-        run => sql`
-        select id, kind, created_at as at, reg_no as "regNo"
-        from (
-          select run.*, cell.kind from cell, lateral (
-            select id, created_at, reg_no from ${run} and hinted = ${hinted} ${beyond} ${newest}
-          ) as run ${newest}
-        ) as top ${newest}`
-      )
-    );
-    places.push(
-      ...rows.map(({ at, ...place }) => ({
-        ...place,
-        cursor: `${tier}_${+new Date(at)}_${place.id}`,
-      }))
-    );
-  }
-  return places;
-}
+    const share = Math.ceil((2 * count) / (states.length * kinds.length || 1));
+    const { at, id } = tier === start.tier ? start : placeAt();
+    return { tier, hinted, kinds, share, at, id };
+  }).filter(({ tier, kinds }) => tier >= start.tier && kinds.length > 0);
 
-export interface Cell {
-  state: AlertState;
-  kind: AlertKind;
-  count: number;
-}
-
-/** How many there are of each state and kind, up to MAX_COUNT each. */
-export async function cellCounts(
-  context: Context,
-  filters: AlertFilters,
-  states: readonly AlertState[]
-): Promise<Cell[]> {
-  const runs = await runsFor(context, filters);
-  return rowsOf<Cell>(
-    context.db,
-    runs(
-      states,
-      ALERT_KINDS,
-      run => sql`
-      select state, kind, (
-        select count(*)::int from (
-          select from ${run} order by hinted, created_at limit ${MAX_COUNT}
-        ) as capped
-      ) as count from cell`
-    )
-  );
+  const newest = (limit: SQL, since: SQL = sql``): SQL =>
+    sql`(${pool.select(
+      sql`${sql.param(states)}::text[]`,
+      sql`given.kinds`,
+      sql`and hinted = given.hinted and (created_at, id) < (given.at, given.id) ${since}
+      ${NEWEST} limit ${limit}`
+    )}) as ends ${NEWEST}`;
+  // A short look at each run tells how far back any of them need be read.
+  const farEnough = sql`and created_at >= coalesce((
+    select created_at from ${newest(sql`given.share`)} offset ${count - 1} limit 1
+  ), '-infinity')`;
+  // Tiers are read in turn, until the limit is met.
+  return pool.rows<Row>(sql`
+    select ${columns} from (
+      select given.tier, found.*
+      from json_to_recordset(${JSON.stringify(tiers)}::text::json)
+        as given(tier int, hinted boolean, kinds text[], share int, at timestamptz, id uuid),
+      lateral (select * from ${newest(sql`${count}`, farEnough)} limit ${count}) as found
+      limit ${count}
+    ) as head order by tier, created_at desc, id desc`);
 }
