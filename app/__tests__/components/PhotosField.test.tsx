@@ -30,6 +30,7 @@ jest.mock('expo-image-manipulator', () => ({
   },
 }));
 
+const WAIT = 'Wait for the upload to finish';
 const fileUrl = '/api/files/1';
 const sent = jest.fn();
 const press = async label =>
@@ -76,11 +77,16 @@ test('a failed upload is tried again without picking again', async () => {
   expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledTimes(1);
 });
 
-test('the form waits for an upload under way', async () => {
-  server.answer('POST /files', () => new Promise(() => {}));
+test('the form waits for an upload, and stops saying so once it is done', async () => {
+  let finish;
+  server.answer('POST /files', () => new Promise(done => (finish = done)));
   await press('Gallery');
   await screen.findByText('Uploading');
   await press('Send');
-  await screen.findByText('Wait for the upload to finish');
+  await screen.findByText(WAIT);
   expect(sent).not.toHaveBeenCalled();
+
+  finish({ data: { fileUrl } });
+  await screen.findByLabelText('Remove Attachment 1');
+  await waitFor(() => expect(screen.queryByText(WAIT)).toBeNull());
 });

@@ -12,6 +12,7 @@ import { gluestackConfig } from '../../src/theme/gluestack';
 
 // Jest would wait for the timers that drop unused queries.
 queryClient.setQueryDefaults([], { gcTime: Infinity });
+afterAll(() => queryClient.clear());
 
 export const sessionOf = (id, user = {}) => ({
   token: `token-of-${id}`,

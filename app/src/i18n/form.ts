@@ -7,16 +7,16 @@ export const form = {
   required: { en: 'This is required', hi: 'यह भरना ज़रूरी है' },
   checkFields: {
     en: 'Check the marked fields',
-    hi: 'चिह्नित जानकारी जाँच लें',
+    hi: 'लाल निशान वाली जानकारी ठीक करें',
   },
   number: {
     en: 'Enter a number, such as 20 or 12.5',
     hi: 'संख्या लिखें, जैसे 20 या 12.5',
   },
   positive: { en: 'Must be more than 0', hi: '0 से अधिक होना चाहिए' },
-  atLeast: { en: 'Must be at least {{min}}', hi: 'कम से कम {{min}} हो' },
-  atMost: { en: 'Must be at most {{max}}', hi: 'अधिकतम {{max}} हो' },
-  whole: { en: 'Enter a whole number', hi: 'पूरी संख्या लिखें' },
+  atLeast: { en: 'Must be at least {{min}}', hi: '{{min}} से कम नहीं हो सकता' },
+  atMost: { en: 'Must be at most {{max}}', hi: '{{max}} से अधिक नहीं हो सकता' },
+  whole: { en: 'Enter a whole number', hi: 'बिना दशमलव की संख्या लिखें' },
   decimals: {
     en: 'Use at most {{places}} decimal places',
     hi: 'दशमलव के बाद अधिकतम {{places}} अंक लिखें',

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import {
   type Control,
   type ControllerRenderProps,
   type FieldValues,
+  get,
   type Path,
   useController,
 } from 'react-hook-form';
@@ -61,6 +62,16 @@ export function Field<Values extends FieldValues, Value = string>({
         true,
     },
   });
+
+  // Once the wait is over, setting the same value has it checked afresh.
+  const waited = useRef(false);
+  const { onChange } = field;
+  useEffect(() => {
+    // From the form itself: this render's value may be a moment old.
+    if (waited.current && !notReady) onChange(get(control._formValues, name));
+    waited.current = !!notReady;
+  }, [notReady, onChange, control, name]);
+
   const error = fieldState.error?.message;
   return (
     <Column gap="xs">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { colors } from '../../theme';
+import { colors, space } from '../../theme';
 import { Icon, type IconName } from '../atoms/Icon';
 import { inputFrame } from '../atoms/Input';
 import { Text } from '../atoms/Text';
@@ -29,7 +29,11 @@ export function PickerButton({
     <Touchable
       aria-label={`${label}: ${shown}`}
       onPress={onPress}
-      style={[inputFrame, invalid && { borderColor: colors.dangerMark }]}
+      style={[
+        inputFrame,
+        { paddingVertical: space.sm },
+        invalid && { borderColor: colors.dangerMark },
+      ]}
     >
       <Text color={value ? 'primary' : 'tertiary'} grow>
         {shown}
