@@ -179,7 +179,7 @@ test('a stockist issues an ISTP to a receiver, with location denied', async () =
     Vehicle: plateOf(await cast.carrier.addTruck()).toLowerCase(),
     Quantity: '२०',
     'Other state': 'Madhya Pradesh',
-    'Site or address': 'Bypass site',
+    'Delivery address': 'Bypass site',
   });
   await page.front().getByRole('button', { name: 'Destination:' }).click();
   await page.press('Use my position');
@@ -202,6 +202,18 @@ test('a stockist issues an ISTP to a receiver, with location denied', async () =
   });
 });
 
+test('a stockist with no stock is asked for the mineral, and then stopped at the stock', async () => {
+  const page = await app.open(await app.people.stockist(), NEW);
+  await page.sees('No stock to issue from');
+  await fillPermit(page, await cast.carrier.addTruck(), 15);
+  await page.press('Issue');
+  await page.sees('This is required');
+  await page.choose('Mineral', 'Sand');
+  await page.press('Issue');
+  await page.sees('Check the marked fields');
+  await page.sees('Exceeds available stock');
+});
+
 test('a busy truck is freed by declaring it empty, once it can be back', async () => {
   const stockist = await app.people.stockist({ tonnes: 50 });
   const truck = await cast.carrier.addTruck();
@@ -216,6 +228,7 @@ test('a busy truck is freed by declaring it empty, once it can be back', async (
   await page
     .getByRole('switch', { name: 'The truck is here and empty' })
     .click();
+  await page.seesNo('already has a live permit');
   await page.press('Issue');
   await page.sees('cannot have finished its last trip');
   await inspect(page, 'issue-busy');

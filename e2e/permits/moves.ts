@@ -1,23 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { formatPlate } from '@mining-permits/contract/plates';
 import { qrCodesIn } from '../../server/test/harness/pictures';
+import { pickTown } from '../market/moves';
 
 export const plateOf = vehicle =>
   formatPlate(vehicle.regNo ?? vehicle.vehicleRegNo);
-
-export async function chooseTown(page, town) {
-  await page.front().getByRole('button', { name: 'Destination:' }).click();
-  await page.enter({ 'Town or coordinates': town });
-  await page.tap(town);
-  await page.press('Use this place');
-}
 
 /** Fills Issue Permit, finding the truck by the last digits of its plate. */
 export async function fillPermit(page, vehicle, tonnes) {
   await page.enter({ Vehicle: vehicle.regNo.slice(-4) });
   await page.tap(plateOf(vehicle));
   await page.enter({ Quantity: tonnes });
-  await chooseTown(page, 'Kanpur');
+  await pickTown(page, 'Destination', 'Kanpur');
 }
 
 /** Reads the QR in front from the screen's pixels, as a scanner would. */

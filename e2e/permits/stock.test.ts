@@ -89,7 +89,7 @@ test('permits are filtered by state, type, date, plate and number', async () => 
   await showsOnly(kept, cancelled);
   await page.enter({ Plate: cancelled.number.toLowerCase() });
   await showsOnly(cancelled, kept);
-  await page.getByRole('checkbox', { name: 'By number' }).click();
+  await page.getByRole('checkbox', { name: 'Permit no.' }).click();
   await page.enter({ 'Permit number': kept.number.slice(-2) });
   await showsOnly(kept, cancelled);
   await page.press('Type');

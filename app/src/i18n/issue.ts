@@ -14,12 +14,10 @@ export const issue = {
     hi: 'परमिट के लिए स्वीकृत और चालू पट्टा या भंडारण स्थल चाहिए। पहले उसे जोड़ें या उसका नवीनीकरण कराएँ।',
   },
   noStock: { en: 'No stock to issue from', hi: 'जारी करने के लिए स्टॉक नहीं है' },
-  lease: { en: 'Lease', hi: 'पट्टा' },
-  stockyard: { en: 'Stockyard', hi: 'भंडारण स्थल' },
   limits: {
     stock: { en: 'In stock', hi: 'स्टॉक' },
-    cap: { en: 'Cap left', hi: 'सीमा बाकी' },
-    capacity: { en: 'Capacity', hi: 'गाड़ी क्षमता' },
+    cap: { en: 'Cap left', hi: 'बची सीमा' },
+    capacity: { en: 'Truck limit', hi: 'वाहन क्षमता' },
   },
   exceeds: {
     stock: { en: 'Exceeds available stock', hi: 'उपलब्ध स्टॉक से अधिक है' },
@@ -42,7 +40,14 @@ export const issue = {
     en: 'No vehicle matches. Its owner must register it first.',
     hi: 'ऐसी कोई गाड़ी नहीं मिली। पहले उसके मालिक को उसे पंजीकृत करना होगा।',
   },
-  moreVehicles: { en: 'More match: keep typing', hi: 'और भी गाड़ियाँ हैं: आगे लिखें' },
+  notCarriers: {
+    en: "No vehicle of this order's transporter matches",
+    hi: 'इस ऑर्डर के ट्रांसपोर्टर की ऐसी कोई गाड़ी नहीं मिली',
+  },
+  moreVehicles: {
+    en: 'More vehicles match – keep typing',
+    hi: 'और भी गाड़ियाँ हैं – आगे लिखें',
+  },
   blocked: { en: 'Blocked', hi: 'रोक है' },
   busy: { en: 'On a trip', hi: 'यात्रा पर' },
   empty: { en: 'The truck is here and empty', hi: 'गाड़ी यहाँ है और खाली है' },
@@ -62,7 +67,7 @@ export const issue = {
     en: 'A lessee, stockist or department that will confirm the load. Most buyers need none.',
     hi: 'वह पट्टाधारक, भंडारणकर्ता या विभाग जो माल मिलने की पुष्टि करेगा। आम ख़रीदार के लिए ज़रूरी नहीं।',
   },
-  address: { en: 'Site or address', hi: 'साइट या पता' },
+  address: { en: 'Delivery address', hi: 'डिलीवरी का पता' },
   otherPassNo: { en: "That state's pass number", hi: 'उस राज्य का पास नंबर' },
   loadingHint: {
     en: 'Left blank, it is your lease or stockyard.',

@@ -13,6 +13,7 @@ export const permits = {
   validUntil: { en: 'Valid until', hi: 'कब तक वैध' },
   timeLeft: { en: 'Time left', hi: 'बचा समय' },
   left: { en: '{{time}} left', hi: '{{time}} बाकी' },
+  over: { en: 'No longer valid for travel', hi: 'अब ढुलाई के लिए वैध नहीं' },
   received: { en: 'Received', hi: 'प्राप्त मात्रा' },
   route: { en: 'Route', hi: 'रास्ता' },
   straightLine: {
@@ -34,11 +35,11 @@ export const permits = {
   incoming: { en: 'To confirm', hi: 'पुष्टि बाकी' },
   incomingBanner_one: {
     en: '{{count}} incoming load to confirm',
-    hi: '{{count}} आवक की पुष्टि बाकी है',
+    hi: '{{count}} खेप की पुष्टि बाकी है',
   },
   incomingBanner_other: {
     en: '{{count}} incoming loads to confirm',
-    hi: '{{count}} आवकों की पुष्टि बाकी है',
+    hi: '{{count}} खेपों की पुष्टि बाकी है',
   },
   liveBanner_one: {
     en: '{{count}} truck is on a live permit',
@@ -51,7 +52,7 @@ export const permits = {
   recent: { en: 'Recent permits', hi: 'हाल के परमिट' },
   plate: { en: 'Plate', hi: 'गाड़ी नंबर' },
   byPlate: { en: 'Any part of the plate', hi: 'गाड़ी नंबर का कोई हिस्सा' },
-  byNumber: { en: 'By number', hi: 'परमिट नंबर से' },
+  byNumber: { en: 'Permit no.', hi: 'परमिट नंबर से' },
   none: { en: 'No permits yet', hi: 'अभी कोई परमिट नहीं' },
   noneIssued: {
     en: 'No permits yet – issue one',
@@ -77,7 +78,7 @@ export const permits = {
     label: { en: 'Cancel permit', hi: 'परमिट रद्द करें' },
     message: {
       en: 'Its QR stops being valid and {{tonnes}} goes back to your stock. This cannot be undone.',
-      hi: 'इसका QR वैध नहीं रहेगा और {{tonnes}} आपके स्टॉक में लौट आएगा। इसे वापस नहीं लिया जा सकता।',
+      hi: 'इसका QR वैध नहीं रहेगा और {{tonnes}} आपके स्टॉक में लौट आएगा। रद्द परमिट फिर चालू नहीं होगा।',
     },
     confirm: { en: 'Yes, cancel it', hi: 'हाँ, रद्द करें' },
     done: {
@@ -107,7 +108,7 @@ export const permits = {
     label: { en: 'Mark delivered', hi: 'माल मिल गया' },
     message: {
       en: '{{plate}} was sent with {{tonnes}} ({{mineral}}). If less arrived, enter what did.',
-      hi: '{{plate}} से {{tonnes}} {{mineral}} भेजा गया था। कम पहुँचा हो तो उतना ही लिखें।',
+      hi: '{{plate}} से {{tonnes}} माल ({{mineral}}) भेजा गया था। कम पहुँचा हो तो उतना ही लिखें।',
     },
     arrived: { en: 'Quantity received', hi: 'कितना माल मिला' },
     confirm: { en: 'Confirm delivery', hi: 'डिलीवरी की पुष्टि करें' },

@@ -10,6 +10,8 @@ import { Screen } from './Screen';
 interface FormFrameProps extends HeaderProps {
   form: FormStatus;
   submit: Action;
+  /** Stays above the button, however far the fields are scrolled. */
+  warning?: string | false;
   children: ReactNode;
 }
 
@@ -17,6 +19,7 @@ interface FormFrameProps extends HeaderProps {
 export function FormScreen({
   form,
   submit,
+  warning,
   children,
   ...header
 }: FormFrameProps): ReactElement {
@@ -25,7 +28,12 @@ export function FormScreen({
   return (
     <Screen
       {...header}
-      footer={<FormFooter form={{ ...form, failure }} submit={submit} />}
+      footer={
+        <>
+          {!!warning && <Notice tone="caution" message={warning} />}
+          <FormFooter form={{ ...form, failure }} submit={submit} />
+        </>
+      }
     >
       {form.restored && (
         <Notice

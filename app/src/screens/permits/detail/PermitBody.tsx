@@ -90,11 +90,11 @@ export function PermitBody({
           <Text variant="cardTitle" selectable>
             {permit.number}
           </Text>
-          {!!timeLeft && (
-            <Text variant="calloutStrong" tone="good">
-              {t('permits.left', { time: timeLeft })}
-            </Text>
-          )}
+          <Text variant="calloutStrong" tone={timeLeft ? 'good' : status.tone}>
+            {timeLeft
+              ? t('permits.left', { time: timeLeft })
+              : t('permits.over')}
+          </Text>
         </Column>
       </Hero>
       <Panes

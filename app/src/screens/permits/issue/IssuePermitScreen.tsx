@@ -9,6 +9,7 @@ import {
   Screen,
 } from '../../../components';
 import { useOrder } from '../../../hooks/api/useMarket';
+import { useUser } from '../../../hooks/api/useSession';
 import { useBalances, useSources } from '../../../hooks/api/useStock';
 import { useLabels } from '../../../hooks/useLabels';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/params';
@@ -37,13 +38,12 @@ function IssueFormScreen({
         restored: form.restored && !another && !values.unanswered,
       }}
       submit={{ label: t('issue.short'), icon: 'qr-code', onPress: issue.send }}
+      warning={
+        !!values.unanswered &&
+        !form.busy &&
+        t('issue.unanswered', { plate: values.unanswered })
+      }
     >
-      {!!values.unanswered && !form.busy && (
-        <Notice
-          tone="caution"
-          message={t('issue.unanswered', { plate: values.unanswered })}
-        />
-      )}
       {order && (
         <Notice
           message={t('market.dispatching', {
@@ -66,8 +66,10 @@ function IssueFormScreen({
 
 export function IssuePermitScreen({
   route,
+  navigation,
 }: ScreenProps<'IssuePermit'>): ReactElement {
   const { t } = useTranslation();
+  const kind = useUser().role === 'lessee' ? 'lease' : 'stockyard';
   const sources = useSources();
   const balances = useBalances();
   const orderId = route.params?.orderId;
@@ -99,7 +101,16 @@ export function IssuePermitScreen({
   return (
     <Screen title={t('issue.title')}>
       <Loaded query={query} skeletonCards={3}>
-        {() => <EmptyState icon="map-outline" message={t('issue.noSource')} />}
+        {() => (
+          <EmptyState
+            icon="map-outline"
+            message={t('issue.noSource')}
+            action={{
+              label: t(`sites.${kind}.list`),
+              onPress: () => navigation.navigate('Sites'),
+            }}
+          />
+        )}
       </Loaded>
     </Screen>
   );

@@ -26,6 +26,7 @@ export function VehicleFields({
   values,
   matches,
   vehicle,
+  order,
   autoFocus,
 }: IssueForm & { autoFocus: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -34,9 +35,9 @@ export function VehicleFields({
   const picked = vehicle && values.vehicleRegNo === formatPlate(vehicle.regNo);
   const found = picked ? [vehicle] : (matches.items ?? []);
   const unknown = matches.settled && matches.items?.length === 0;
+  const noMatch = t(order ? 'issue.notCarriers' : 'issue.noVehicle');
   const enter = (plate: string): void => {
     setValue('vehicleRegNo', plate);
-    form.clearErrors('vehicleRegNo');
     // The declaration is about one truck, and must not pass to the next.
     setValue('endsPreviousTrip', false);
   };
@@ -59,13 +60,12 @@ export function VehicleFields({
         autoFocus={autoFocus}
         onChangeText={enter}
         check={typed =>
-          !plateKey(typed) &&
-          t(unknown ? 'issue.noVehicle' : 'issue.pickVehicle')
+          !plateKey(typed) && (unknown ? noMatch : t('issue.pickVehicle'))
         }
       />
       {unknown && !form.formState.errors.vehicleRegNo && (
         <Text variant="footnote" tone="caution">
-          {t('issue.noVehicle')}
+          {noMatch}
         </Text>
       )}
       {found.length > 0 && (

@@ -35,6 +35,11 @@ export function SourceFields({
   const exceeded = values.unanswered
     ? []
     : limitsExceeded(numberOf(values.qtyTonnes), limits);
+  const held = balances.map(each => ({
+    value: each.mineral,
+    label: labels.mineral(each.mineral),
+    detail: labels.tonnes(each.qtyTonnes),
+  }));
   const shown: Limit[] = source.lease
     ? ['stock', 'cap', 'capacity']
     : ['stock', 'capacity'];
@@ -52,7 +57,7 @@ export function SourceFields({
         <SelectField
           control={control}
           name="sourceId"
-          label={t(`issue.${kind}`)}
+          label={t(`sites.${kind}.title`)}
           options={sources.map(({ id, number, lease }) => ({
             value: id,
             label: number,
@@ -60,18 +65,14 @@ export function SourceFields({
           }))}
         />
       )}
-      {!source.lease && balances.length > 0 && (
+      {!source.lease && (
         <MineralField
           control={control}
           name="mineral"
-          options={balances.map(each => ({
-            value: each.mineral,
-            label: labels.mineral(each.mineral),
-            detail: labels.tonnes(each.qtyTonnes),
-          }))}
+          {...(held.length > 0 && { options: held })}
         />
       )}
-      {(limits.stock === 0 || balances.length === 0) && !values.unanswered && (
+      {(limits.stock === 0 || held.length === 0) && !values.unanswered && (
         <Notice
           tone="caution"
           message={t('issue.noStock')}

@@ -70,6 +70,13 @@ export function TripFields({
           </ChipRow>
         )}
       </Column>
+      <TextField
+        control={control}
+        name="address"
+        label={t('issue.address')}
+        maxLength={MAX_ADDRESS_LENGTH}
+        optional
+      />
       <NumberField
         control={control}
         name="validityHours"
@@ -115,13 +122,6 @@ export function OptionalFields({
           />
         </>
       )}
-      <TextField
-        control={control}
-        name="address"
-        label={t('issue.address')}
-        maxLength={MAX_ADDRESS_LENGTH}
-        optional
-      />
       <PlaceField
         control={control}
         name="loadingPoint"

@@ -7,6 +7,7 @@ import type { Order } from '@mining-permits/contract/schemas/market';
 import type { PermitDetail } from '@mining-permits/contract/schemas/permits';
 import type { StockBalance } from '@mining-permits/contract/schemas/stock';
 import type { VehicleMatch } from '@mining-permits/contract/schemas/vehicles';
+import { useEffect } from 'react';
 import { isRefusal } from '../../../api/errors';
 import {
   type Matches,
@@ -68,6 +69,14 @@ export function useIssueForm(
   const matches = useVehicleMatches(values.vehicleRegNo, order?.id);
   const vehicle = matches.items?.find(
     ({ regNo }) => regNo === plateKey(values.vehicleRegNo)
+  );
+
+  // A refusal of the truck or the load no longer holds once these change.
+  const { clearErrors } = form;
+  const { vehicleRegNo, endsPreviousTrip, sourceId, mineral } = values;
+  useEffect(
+    () => clearErrors(['vehicleRegNo', 'qtyTonnes']),
+    [clearErrors, vehicleRegNo, endsPreviousTrip, sourceId, mineral]
   );
 
   const send = form.submit(async checked => {
