@@ -6,13 +6,12 @@ export const stock = {
   entry: { en: 'Stock entry', hi: 'स्टॉक प्रविष्टि' },
   adjust: { en: 'Adjust stock', hi: 'स्टॉक समायोजन' },
   inStock: { en: 'In stock', hi: 'मौजूदा स्टॉक' },
-  cap: { en: 'Annual cap · {{number}}', hi: 'वार्षिक सीमा · {{number}}' },
+  cap: { en: 'Annual cap {{cap}}', hi: 'वार्षिक सीमा {{cap}}' },
   capUsed: { en: 'Issued this year', hi: 'इस वर्ष जारी' },
-  capLeft: { en: 'Left of {{cap}}', hi: '{{cap}} में से बाकी' },
   incoming: { en: 'Incoming loads', hi: 'आने वाला माल' },
   confirm: { en: 'Confirm', hi: 'पुष्टि करें' },
   movements: { en: 'Movements', hi: 'प्रविष्टियाँ' },
-  csv: { en: 'Export CSV', hi: 'CSV निकालें' },
+  csv: { en: 'Export CSV', hi: 'CSV डाउनलोड करें' },
   balance: { en: 'Balance {{tonnes}}', hi: 'शेष {{tonnes}}' },
   none: { en: 'No movements yet', hi: 'अभी कोई प्रविष्टि नहीं' },
   noneYet: {
@@ -53,8 +52,9 @@ export const stock = {
   },
   byPermit: {
     en: "A stockyard's receipts come from permits. Confirm an incoming load to add it.",
-    hi: 'भंडारण स्थल में माल परमिट से आता है। जोड़ने के लिए आवक की पुष्टि करें।',
+    hi: 'भंडारण स्थल में माल परमिट से आता है। जोड़ने के लिए आने वाली खेप की पुष्टि करें।',
   },
+  now: { en: '{{before}} now', hi: 'अभी {{before}}' },
   change: {
     en: '{{before}} now, {{after}} after this',
     hi: 'अभी {{before}}, इसके बाद {{after}}',

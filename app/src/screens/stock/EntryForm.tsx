@@ -1,6 +1,6 @@
 import type { Mineral } from '@mining-permits/contract/enums';
 import type { StockBalance } from '@mining-permits/contract/schemas/stock';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FormScreen,
@@ -53,11 +53,18 @@ export function EntryForm({
     defaults: { ...start, qtyTonnes: '', reason: '' },
     draft,
   });
-  const { control } = form;
+  const { control, clearErrors } = form;
   const { move, mineral, qtyTonnes, reason } = form.watch();
+  // A refusal of one kind of entry says nothing about another.
+  useEffect(() => clearErrors(), [clearErrors, move]);
   const { kind, sign } = MOVES[move];
   const change = sign * numberOf(qtyTonnes);
-  const before = stockOf(balances, mineral) ?? NaN;
+  const before = stockOf(balances, mineral);
+  const effectOn = (held: number): string =>
+    t(held + change >= 0 ? 'stock.change' : 'stock.now', {
+      before: labels.tonnes(held),
+      after: labels.tonnes(held + change),
+    });
   const onPress = form.submit(async () => {
     const entry = await record.mutateAsync({
       kind,
@@ -96,14 +103,7 @@ export function EntryForm({
         control={control}
         name="qtyTonnes"
         label={t('common.quantity')}
-        hint={
-          before + change >= 0
-            ? t('stock.change', {
-                before: labels.tonnes(before),
-                after: labels.tonnes(before + change),
-              })
-            : undefined
-        }
+        hint={before === undefined ? undefined : effectOn(before)}
       />
       {kind === 'adjustment' && (
         <TextField

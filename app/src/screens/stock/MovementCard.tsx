@@ -30,9 +30,12 @@ export function MovementCard({
           tone={gain ? 'good' : 'accent'}
         />
         <Column gap="none" grow>
-          <Row>
+          <Row align="flex-start">
             <Text variant="calloutStrong" grow>
-              {t(`stock.kinds.${kind}`)}
+              {joinFacts([
+                t(`stock.kinds.${kind}`),
+                labels.mineral(entry.mineral),
+              ])}
             </Text>
             <Text variant="calloutStrong" tone={gain ? 'good' : undefined}>
               {`${gain ? '+' : '−'}${labels.tonnes(Math.abs(qtyTonnes))}`}
@@ -40,10 +43,7 @@ export function MovementCard({
           </Row>
           <Row align="flex-start">
             <Text variant="footnote" grow>
-              {joinFacts([
-                labels.mineral(entry.mineral),
-                labels.moment(entry.at),
-              ])}
+              {labels.moment(entry.at)}
             </Text>
             <Text variant="footnote" align="right">
               {t('stock.balance', {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Figures, Loaded, SummaryCard } from '../../components';
+import { Figures, joinFacts, Loaded, SummaryCard } from '../../components';
 import { useBalances, useSources } from '../../hooks/api/useStock';
 import { useLabels } from '../../hooks/useLabels';
 
@@ -48,12 +48,15 @@ export function AnnualCaps(): ReactElement {
           lease && (
             <SummaryCard
               key={id}
-              label={t('stock.cap', { number })}
+              label={joinFacts([
+                t('stock.cap', { cap: tonnes(lease.capTonnes) }),
+                number,
+              ])}
               figures={[
                 { value: tonnes(lease.usedTonnes), label: t('stock.capUsed') },
                 {
                   value: tonnes(lease.leftTonnes),
-                  label: t('stock.capLeft', { cap: tonnes(lease.capTonnes) }),
+                  label: t('issue.limits.cap'),
                   tone: lease.leftTonnes > 0 ? 'good' : 'danger',
                 },
               ]}
