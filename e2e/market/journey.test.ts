@@ -32,6 +32,7 @@ test('an order goes from offer through payment, job, permit and gate to delivery
 
   await seller.tap('Orders');
   await seller.tap('ORD-');
+  await seller.sees('Accept it by');
   await seller.press('Accept order');
   await seller.sees('Waiting for a transporter');
 
@@ -45,6 +46,7 @@ test('an order goes from offer through payment, job, permit and gate to delivery
 
   await seller.reload();
   for (const tonnes of [20, undefined]) {
+    await seller.sees(`You have ${tonnes ? 30 : 10} t left to dispatch`);
     await seller.press('Dispatch a load');
     await seller.sees(`${tonnes ? 30 : 10} t left to dispatch`);
     await seller

@@ -110,7 +110,13 @@ export const market: Area = {
       banner: 'market.toPayBanner',
       to: { name: 'Orders', params: { state: 'placed' } },
     },
-    { ...queue('open'), roles: [...BUYERS, ...CARRIERS], count: 'openOrders' },
+    { ...queue('open'), roles: BUYERS, count: 'openOrders' },
+    {
+      ...queue('open'),
+      roles: CARRIERS,
+      count: 'openOrders',
+      label: 'market.myJobs',
+    },
     {
       ...queue('to_accept'),
       roles: SELLERS,

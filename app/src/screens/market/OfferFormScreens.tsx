@@ -11,6 +11,7 @@ import {
 import { useNewOffer, useOfferChange } from '../../hooks/api/useMarket';
 import { useUser } from '../../hooks/api/useSession';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useLabels } from '../../hooks/useLabels';
 import { type ScreenProps, useAppNavigation } from '../../navigation/params';
 import { showToast } from '../../services/toast';
 import { numberOf } from '../../utils/typed';
@@ -25,6 +26,7 @@ function OfferForm({
   offer?: Offer;
 }): ReactElement {
   const { t } = useTranslation();
+  const labels = useLabels();
   const navigation = useAppNavigation();
   const { district } = useUser();
   const draft = `offer-${offer?.id ?? 'new'}`;
@@ -64,6 +66,7 @@ function OfferForm({
   return (
     <FormScreen
       title={title}
+      subtitle={offer && labels.mineral(offer.mineral)}
       form={form}
       submit={{ label: t('common.save'), onPress }}
     >

@@ -73,12 +73,21 @@ export function OrderFacts({ order }: { order: OrderDetail }): ReactElement {
   ] as const;
   return (
     <>
-      <Group title={t('market.payment')}>
+      <Group
+        title={t('market.payment')}
+        footnote={
+          order.paymentRef
+            ? t('market.reference', { ref: order.paymentRef })
+            : undefined
+        }
+      >
         <GroupRow
           icon="wallet-outline"
           tone={order.paymentRef ? 'good' : 'caution'}
           title={`${labels.tonnes(order.qtyTonnes)} × ${formatRupees(order.pricePerTonne)}`}
-          subtitle={order.paymentRef ?? t('market.notPaid')}
+          subtitle={t(
+            order.paymentRef ? 'market.states.paid' : 'market.notPaid'
+          )}
           value={formatRupees(order.amount)}
         />
         {order.refunds.map(({ id, amount, sentAt }) => (
@@ -97,7 +106,7 @@ export function OrderFacts({ order }: { order: OrderDetail }): ReactElement {
         ))}
       </Group>
       <People order={order} />
-      <Group title={t('market.route')}>
+      <Group title={t('permits.route')}>
         {stops.map(({ label, icon, point, address }) => (
           <GroupRow
             key={label}

@@ -62,6 +62,9 @@ export function PriceChip({
           control={form.control}
           name="max"
           label={t('market.highestPrice')}
+          check={max =>
+            max < numberOf(form.getValues('min')) && t('market.belowLowest')
+          }
           optional
         />
       </FormSheet>

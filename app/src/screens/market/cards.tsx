@@ -77,7 +77,7 @@ function useOrderSummary(order: Order): Summary {
       { label: t('market.amount'), value: formatRupees(order.amount) },
       order.dispatchedTonnes > 0
         ? {
-            label: t('market.arrived'),
+            label: t('permits.received'),
             value: labels.tonnes(order.deliveredTonnes),
           }
         : { label: t('market.orderedOn'), value: labels.day(order.createdAt) },
