@@ -82,7 +82,10 @@ export const services = {
   invalid: { en: 'This is not in the expected form', hi: 'यह सही रूप में नहीं है' },
   submit: { en: 'Submit application', hi: 'आवेदन जमा करें' },
   send: { en: 'Send complaint', hi: 'शिकायत भेजें' },
-  new: { en: 'New', hi: 'नया' },
+  new: {
+    applications: { en: 'New', hi: 'नया आवेदन' },
+    complaints: { en: 'New', hi: 'नई शिकायत' },
+  },
   sender: { en: 'Sent by', hi: 'भेजने वाले' },
   remarks: { en: 'Remarks', hi: 'टिप्पणी' },
   note: { en: 'Note', hi: 'टिप्पणी' },

@@ -87,7 +87,7 @@ function FilingList({ kind }: { kind: FilingKind }): ReactElement {
   const action = isOfficer
     ? undefined
     : {
-        label: t('services.new'),
+        label: t(`services.new.${kind}`),
         icon: 'add' as const,
         onPress: () => navigation.navigate(create),
       };

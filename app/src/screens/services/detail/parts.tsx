@@ -1,3 +1,4 @@
+import { formatPosition } from '@mining-permits/contract/coordinates';
 import type { LatLng } from '@mining-permits/contract/places';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,14 +10,9 @@ import { useLabels } from '../../../hooks/useLabels';
 import { placeAt } from '../../../services/towns/places';
 import { STATE_TONES, useStatusOf } from '../looks';
 
-const COORDINATE_PLACES = 5;
-
 /** A map, and the coordinates for when it cannot be shown. */
 export function Whereabouts({ point }: { point: LatLng }): ReactElement {
   const { name } = placeAt(point);
-  const coordinates = [point.lat, point.lng]
-    .map(degrees => degrees.toFixed(COORDINATE_PLACES))
-    .join(', ');
   return (
     <>
       <MapCard
@@ -24,7 +20,11 @@ export function Whereabouts({ point }: { point: LatLng }): ReactElement {
         markers={[{ id: 'place', point, label: name, tone: 'accent' }]}
       />
       <Group>
-        <GroupRow icon="location-outline" title={name} subtitle={coordinates} />
+        <GroupRow
+          icon="location-outline"
+          title={name}
+          subtitle={formatPosition(point)}
+        />
       </Group>
     </>
   );
