@@ -1,12 +1,11 @@
-import { Command } from 'commander';
 import { adminExists } from '../db/admins';
 import { startJobs } from '../jobs';
 import { paymentSettings } from '../market/payments/settings';
 import { openServer, type Server, type ServerOptions } from '../open';
 import { takeOrders } from '../operator/control';
-import { storeLocation, withServeFlags, type ServeFlags } from './options';
+import { storeLocation, type ServeFlags } from './options';
 
-export const serverOptions = (flags: ServeFlags): ServerOptions => ({
+const serverOptions = (flags: ServeFlags): ServerOptions => ({
   ...storeLocation(flags),
   demo: false,
   testPayments: flags.testPayments ?? false,
@@ -21,7 +20,7 @@ export const serverOptions = (flags: ServeFlags): ServerOptions => ({
 });
 
 /** Listens until SIGINT or SIGTERM, then finishes what is under way. */
-export async function runUntilStopped(
+async function runUntilStopped(
   server: Server,
   flags: ServeFlags
 ): Promise<void> {
@@ -45,13 +44,17 @@ export async function runUntilStopped(
   }
 }
 
-export const serveCommand = withServeFlags(new Command('serve'))
-  .description('run the API and the web app')
-  .action(async (flags: ServeFlags) => {
-    const server = await openServer(serverOptions(flags));
-    const { store, keys } = server.services;
-    if (!(await adminExists(store.db))) {
-      console.log(`Set-up code: ${keys.setupCode}`);
-    }
-    await runUntilStopped(server, flags);
-  });
+export async function serve(flags: ServeFlags): Promise<void> {
+  const server = await openServer(serverOptions(flags));
+  const { store, keys } = server.services;
+  if (!(await adminExists(store.db))) {
+    console.log(`Set-up code: ${keys.setupCode}`);
+  }
+  await runUntilStopped(server, flags);
+}
+
+export async function serveDemo(flags: ServeFlags): Promise<void> {
+  const { openDemo } = await import('../demo/demo');
+  console.error('Getting the demo ready…');
+  await runUntilStopped(await openDemo(serverOptions(flags)), flags);
+}
