@@ -51,6 +51,11 @@ export const accountRefusals = {
     en: 'You have already registered a role',
     hi: 'आप भूमिका का पंजीकरण पहले ही कर चुके हैं',
   },
+  changed_since_seen: {
+    status: 409,
+    en: 'The details have changed since you opened them. Go through them again.',
+    hi: 'आपके खोलने के बाद विवरण बदल गया है। इसे फिर से जाँचें।',
+  },
   not_awaiting: {
     status: 409,
     en: 'This user has no registration awaiting a decision',
@@ -85,6 +90,11 @@ export const accountRefusals = {
     status: 415,
     en: 'Send a JPEG, PNG or WebP photo',
     hi: 'JPEG, PNG या WebP फ़ोटो भेजें',
+  },
+  photo_damaged: {
+    status: 400,
+    en: 'The photo is damaged or incomplete. Send it again, or take another.',
+    hi: 'फ़ोटो ख़राब या अधूरी है। इसे फिर से भेजें, या दूसरी फ़ोटो लें।',
   },
   photo_too_large: {
     status: 413,

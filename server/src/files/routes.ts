@@ -5,7 +5,7 @@ import { files } from '../db/tables/files';
 import type { Area } from '../http/api';
 import { digestOf, uploadedFile } from '../http/multipart';
 import { Refusal } from '../refusal';
-import { documentType } from './contentType';
+import { documentOf } from './contentType';
 import { diskShelf } from './disk';
 import { checkUploadQuota, fileUrlOf, visibleFileType } from './records';
 
@@ -24,9 +24,9 @@ export const filesArea: Area = {
         },
       },
       async request => {
-        const bytes = await uploadedFile(request);
-        const contentType = await documentType(bytes);
+        const sent = await uploadedFile(request);
         await checkUploadQuota(request.context());
+        const { contentType, bytes } = await documentOf(sent);
         const id = newId();
         await shelf.save(id, bytes);
         const upload = await request
@@ -41,7 +41,7 @@ export const filesArea: Area = {
               });
               return { fileUrl: fileUrlOf(id), contentType };
             },
-            { subjectId: id, digest: digestOf(bytes) }
+            { subjectId: id, digest: digestOf(sent) }
           )
           .catch(async (error: unknown) => {
             // After any other failure the record may have been committed.
