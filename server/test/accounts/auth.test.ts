@@ -69,6 +69,14 @@ it("limits guesses at one account, parallel ones too, and spares its neighbour's
   expect((await signIn(neighbour.mobile)).status).toBe(200);
 });
 
+it('lets any number of right passwords in at once', async () => {
+  const { mobile } = await server.people.citizen();
+  const answers = await Promise.all(
+    Array.from({ length: 30 }, () => signIn(mobile))
+  );
+  expect(answers.map(({ status }) => status)).toEqual(Array(30).fill(200));
+});
+
 it('ends other sessions on a change of password, and this one on sign-out', async () => {
   const citizen = await server.people.citizen();
   const otherPhone = server.as((await signIn(citizen.mobile)).body.token);
