@@ -80,8 +80,8 @@ export const users = {
   },
   reinstate: { en: 'Reinstate', hi: 'बहाल करें' },
   reinstateHelp: {
-    en: 'They can use their account again at once.',
-    hi: 'वे तुरंत अपना खाता फिर से चला सकेंगे।',
+    en: 'They can use their account again at once. A registration not yet approved goes back to Approvals.',
+    hi: 'वे तुरंत अपना खाता फिर से चला सकेंगे। जो पंजीकरण अभी स्वीकृत नहीं है, वह फिर स्वीकृति की प्रतीक्षा में रहेगा।',
   },
   role: { en: 'Grant a role', hi: 'भूमिका दें' },
   roleHelp: {

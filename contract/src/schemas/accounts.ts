@@ -124,6 +124,7 @@ export const UserDetail = Type.Object({
   leases: Type.Array(Lease),
   stockyards: Type.Array(Stockyard),
   vehicles: Type.Array(Vehicle),
+  version: Type.String({ description: 'Changes with what is under review.' }),
   /** What the caller may do to this user. */
   actions: Type.Array(
     OneOf(['approve', 'reject', 'suspend', 'reinstate', 'role', 'reset_code'])
@@ -131,6 +132,10 @@ export const UserDetail = Type.Object({
 });
 export type UserDetail = Static<typeof UserDetail>;
 export type UserAction = UserDetail['actions'][number];
+
+/** POST /users/{id}/approve: the version that the officer read. */
+export const UserSeen = Type.Partial(Type.Pick(UserDetail, ['version']));
+export type UserSeen = Static<typeof UserSeen>;
 
 export const UserQuery = ListQuery({
   /** Part of a name or of a mobile number. */

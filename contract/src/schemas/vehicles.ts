@@ -52,6 +52,12 @@ export const Vehicle = Type.Object({
 });
 export type Vehicle = Static<typeof Vehicle>;
 
+/** POST /vehicles/{id}/check: the details that the officer compared with the RC. */
+export const VehicleSeen = Type.Partial(
+  Type.Pick(Vehicle, ['class', 'capacityTonnes', 'tareTonnes', 'fileUrl'])
+);
+export type VehicleSeen = Static<typeof VehicleSeen>;
+
 export const VehicleQuery = ListQuery({
   /** Any part of the plate. */
   q: Text(24),

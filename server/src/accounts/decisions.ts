@@ -1,9 +1,14 @@
-import { DIRECTORATE, hasRole } from '@mining-permits/contract/roles';
+import {
+  DIRECTORATE,
+  hasRole,
+  TRADE_ROLES,
+} from '@mining-permits/contract/roles';
 import type {
   ResetCode,
   RoleGrant,
   User,
   UserAction,
+  UserSeen,
 } from '@mining-permits/contract/schemas/accounts';
 import { and, eq, ne } from 'drizzle-orm';
 import { lockAdmins } from '../db/admins';
@@ -14,7 +19,13 @@ import type { Context } from '../services';
 import { decideRegisteredSites } from '../sites/review';
 import { issueResetCode } from './passwords';
 import { OBJECTIONS } from './powers';
-import { lockUser, updateUser, type UserRow } from './users';
+import {
+  documentsOf,
+  lockUser,
+  updateUser,
+  versionOf,
+  type UserRow,
+} from './users';
 
 function allow(action: UserAction, { actor }: Context, user: UserRow): UserRow {
   const objection = OBJECTIONS[action](actor, user);
@@ -40,27 +51,41 @@ async function lockUnlessLastAdmin(
   return user;
 }
 
+/** Back to where the user stood, which for an applicant is the queue. */
+function reinstate(context: Context, user: UserRow): Promise<User> {
+  allow('reinstate', context, user);
+  const waits = !user.role || (hasRole(user, TRADE_ROLES) && !user.approvedAt);
+  return updateUser(context.db, user.id, {
+    status: waits ? 'pending' : 'active',
+    statusReason: null,
+  });
+}
+
 /** Approves a registration with all that is in it, or reinstates. */
-export async function approveUser(context: Context, id: string): Promise<User> {
+export async function approveUser(
+  context: Context,
+  id: string,
+  { version }: UserSeen
+): Promise<User> {
   const { db, now } = context;
   const user = await lockUser(context, id);
-  allow(user.status === 'suspended' ? 'reinstate' : 'approve', context, user);
-  // Reinstating checks nothing that was added after the first approval.
-  if (!user.approvedAt) {
-    await db
-      .update(roleDocuments)
-      .set({ verified: true })
-      .where(eq(roleDocuments.userId, id));
-    await decideRegisteredSites(context, id);
-    await db
-      .update(vehicles)
-      .set({ checkedAt: now })
-      .where(eq(vehicles.transporterId, id));
-  }
+  if (version && version !== versionOf(user, await documentsOf(db, id)))
+    throw new Refusal('changed_since_seen');
+  if (user.status === 'suspended') return reinstate(context, user);
+  allow('approve', context, user);
+  await db
+    .update(roleDocuments)
+    .set({ verified: true })
+    .where(eq(roleDocuments.userId, id));
+  await decideRegisteredSites(context, id);
+  await db
+    .update(vehicles)
+    .set({ checkedAt: now })
+    .where(eq(vehicles.transporterId, id));
   return updateUser(db, id, {
-    status: user.role ? 'active' : 'pending',
+    status: 'active',
     statusReason: null,
-    approvedAt: user.role && (user.approvedAt ?? now),
+    approvedAt: now,
   });
 }
 

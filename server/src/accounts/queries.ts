@@ -15,13 +15,15 @@ import { and, eq, ilike, inArray, like, ne, or, type SQL } from 'drizzle-orm';
 import { cappedCount, given, mapPage, pageOf } from '../db/paging';
 import { containing, lookUpPart, whereFew } from '../db/search';
 import type { Db } from '../db/store';
-import { roleDocuments, users } from '../db/tables/accounts';
+import { users } from '../db/tables/accounts';
 import type { Context } from '../services';
 import { listLeases, listStockyards } from '../sites/queries';
 import { listVehicles } from '../vehicles/queries';
 import { actionsOn } from './powers';
 import {
+  documentsOf,
   presentUser,
+  versionOf,
   visibleUser,
   whereAwaiting,
   whereOverseenBy,
@@ -71,12 +73,9 @@ export async function userDetail(
   id: string
 ): Promise<UserDetail> {
   const user = await visibleUser(context, id);
-  const [documents, leases, stockyards, vehicles] = await Promise.all([
-    context.db
-      .select()
-      .from(roleDocuments)
-      .where(eq(roleDocuments.userId, id))
-      .orderBy(roleDocuments.id),
+  // Before the rest, so that the version is never newer than what is shown.
+  const documents = await documentsOf(context.db, id);
+  const [leases, stockyards, vehicles] = await Promise.all([
     listLeases(context, { ownerId: id }),
     listStockyards(context, { ownerId: id }),
     listVehicles(context, { transporterId: id }),
@@ -87,6 +86,7 @@ export async function userDetail(
     leases: leases.items,
     stockyards: stockyards.items,
     vehicles: vehicles.items,
+    version: versionOf(user, documents),
     actions: actionsOn(context.actor, user),
   };
 }

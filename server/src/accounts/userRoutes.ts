@@ -7,6 +7,7 @@ import {
   User,
   UserDetail,
   UserQuery,
+  UserSeen,
 } from '@mining-permits/contract/schemas/accounts';
 import { AuditEntry, AuditQuery } from '@mining-permits/contract/schemas/audit';
 import {
@@ -60,11 +61,15 @@ export function userRoutes(api: Api): void {
     '/users/:id/approve',
     {
       config: directorate,
-      schema: { summary: 'Approve a registration, or reinstate', ...onUser },
+      schema: {
+        summary: 'Approve a registration, or reinstate',
+        body: UserSeen,
+        ...onUser,
+      },
     },
     request =>
       request.write('audit.user_approved', context =>
-        approveUser(context, request.params.id)
+        approveUser(context, request.params.id, request.body)
       )
   );
 

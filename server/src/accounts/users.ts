@@ -1,8 +1,12 @@
+import { hash } from 'node:crypto';
 import { DIRECTORATE, hasRole } from '@mining-permits/contract/roles';
-import type { User } from '@mining-permits/contract/schemas/accounts';
+import type {
+  RoleDocument,
+  User,
+} from '@mining-permits/contract/schemas/accounts';
 import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/store';
-import { users } from '../db/tables/accounts';
+import { roleDocuments, users } from '../db/tables/accounts';
 import { found } from '../refusal';
 import type { Actor, Context } from '../services';
 
@@ -20,6 +24,24 @@ export const presentUser = (user: UserRow): User => ({
   notifications: { alerts: user.alertNotice },
   createdAt: user.createdAt.toISOString(),
 });
+
+export const documentsOf = (db: Db, id: string): Promise<RoleDocument[]> =>
+  db
+    .select()
+    .from(roleDocuments)
+    .where(eq(roleDocuments.userId, id))
+    .orderBy(roleDocuments.id);
+
+/** A registration that is sent again has new documents, whatever else differs. */
+export const versionOf = (
+  { name, role, district, status, statusReason }: UserRow,
+  documents: RoleDocument[]
+): string =>
+  hash(
+    'sha256',
+    JSON.stringify([name, role, district, status, statusReason, documents]),
+    'base64url'
+  );
 
 /** Users whose records an actor may open: themself, or those they oversee. */
 export function whereOverseenBy(actor: Actor): SQL | undefined {

@@ -4,6 +4,7 @@ import type {
   NewVehicle,
   Vehicle,
   VehicleChange,
+  VehicleSeen,
 } from '@mining-permits/contract/schemas/vehicles';
 import { and, eq, exists } from 'drizzle-orm';
 import { whereRefused } from '../accounts/users';
@@ -69,6 +70,23 @@ export async function updateVehicle(
   return visibleVehicle(context, id);
 }
 
+const differs = (vehicle: Vehicle, details: VehicleSeen): boolean =>
+  Object.entries(details).some(
+    ([name, value]) =>
+      value !== undefined && value !== vehicle[name as keyof VehicleSeen]
+  );
+
+/** An edit made while the officer was reading must not pass as checked. */
+export const checkVehicle = (
+  context: Context,
+  id: string,
+  seen: VehicleSeen
+): Promise<Vehicle> =>
+  updateVehicle(context, id, vehicle => {
+    if (differs(vehicle, seen)) throw new Refusal('changed_since_seen');
+    return { checkedAt: context.now };
+  });
+
 /** It works at once, but is unchecked again if anything differs. */
 export async function changeVehicle(
   context: Context,
@@ -87,8 +105,7 @@ export async function changeVehicle(
       capacityKg: toKg(next.capacityTonnes),
       tareKg: next.tareTonnes && toKg(next.tareTonnes),
       fileUrl: next.fileUrl,
-      checkedAt:
-        JSON.stringify(next) === JSON.stringify(vehicle) ? undefined : null,
+      checkedAt: differs(vehicle, input) ? null : undefined,
     };
   });
   await attachFiles(context, [input.fileUrl], { recordId: id, district: null });

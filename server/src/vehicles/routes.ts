@@ -12,11 +12,13 @@ import {
   VehicleMatch,
   VehicleMove,
   VehicleQuery,
+  VehicleSeen,
 } from '@mining-permits/contract/schemas/vehicles';
 import type { Area } from '../http/api';
 import {
   addVehicle,
   changeVehicle,
+  checkVehicle,
   moveVehicle,
   updateVehicle,
 } from './changes';
@@ -98,15 +100,14 @@ export const vehiclesArea: Area = {
       {
         config: officers,
         schema: {
-          summary: 'Record that the details match the RC',
+          summary: 'Record that the details, as they were seen, match the RC',
+          body: VehicleSeen,
           ...onVehicle,
         },
       },
       request =>
         request.write('audit.vehicle_checked', context =>
-          updateVehicle(context, request.params.id, () => ({
-            checkedAt: context.now,
-          }))
+          checkVehicle(context, request.params.id, request.body)
         )
     );
 

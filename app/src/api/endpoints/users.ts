@@ -5,6 +5,7 @@ import type {
   User,
   UserDetail,
   UserQuery,
+  UserSeen,
 } from '@mining-permits/contract/schemas/accounts';
 import type {
   AuditEntry,
@@ -14,7 +15,7 @@ import type { Page } from '@mining-permits/contract/schemas/common';
 import { api } from '../client';
 
 export type UserDecision =
-  | { act: 'approve' }
+  | ({ act: 'approve' } & UserSeen)
   | { act: 'reject' | 'suspend'; reason: string }
   | ({ act: 'role' } & RoleGrant);
 

@@ -4,11 +4,12 @@ import type {
   Vehicle,
   VehicleMove,
   VehicleQuery,
+  VehicleSeen,
 } from '@mining-permits/contract/schemas/vehicles';
 import { api } from '../client';
 
 export type VehicleDecision =
-  | { act: 'check' }
+  | ({ act: 'check' } & VehicleSeen)
   | { act: 'block' | 'unblock'; reason: string }
   | ({ act: 'move' } & VehicleMove);
 

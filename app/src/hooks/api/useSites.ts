@@ -25,8 +25,16 @@ export const useSites = (kind: SiteKind): PagedList<Site> =>
     fetchPage: cursor => sitesApi.list(kind, { cursor }),
   });
 
-export const useSite = (kind: SiteKind, id: string): UseQueryResult<Site> =>
-  useQuery({ queryKey: ['sites', id], queryFn: () => sitesApi.one(kind, id) });
+/** Kept apart for each request, so that none is decided on an earlier one's terms. */
+export const useSite = (
+  kind: SiteKind,
+  id: string,
+  requestId = ''
+): UseQueryResult<Site> =>
+  useQuery({
+    queryKey: ['sites', id, requestId],
+    queryFn: () => sitesApi.one(kind, id),
+  });
 
 export const useOverlaps = (
   id: string,

@@ -63,7 +63,7 @@ export function SiteScreen({
   return (
     <DetailScreen
       title={t(`sites.${kind}.title`)}
-      query={useSite(kind, id)}
+      query={useSite(kind, id, requestId)}
       actions={site =>
         ownerOf(site) === me.id
           ? [

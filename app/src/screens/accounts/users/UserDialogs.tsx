@@ -94,7 +94,9 @@ export function UserDialogs({
               act === 'reset_code'
                 ? setIssued(await reset.mutateAsync(user.id))
                 : decision.mutateAsync(
-                    adverse ? { act, reason } : { act: 'approve' }
+                    adverse
+                      ? { act, reason }
+                      : { act: 'approve', version: user.version }
                   )
             }
             onClose={onClose}

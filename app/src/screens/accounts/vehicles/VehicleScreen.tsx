@@ -104,7 +104,11 @@ export function VehicleScreen({
               message={t(`vehicles.${act}Help`)}
               needsReason={act !== 'check'}
               danger={act === 'block'}
-              onConfirm={reason => decision.mutateAsync({ act, reason })}
+              onConfirm={reason =>
+                decision.mutateAsync(
+                  act === 'check' ? { act, ...vehicle } : { act, reason }
+                )
+              }
               onClose={() => setAsking(undefined)}
             />
           ))}
