@@ -41,7 +41,10 @@ export function answerError(
   reply: FastifyReply
 ): void {
   const refusal = refusalFor(error);
-  if (refusal.status >= 500) {
+  // Stopping waits only for callers who are still there, then closes the store.
+  const isAbandoned =
+    request.socket.destroyed && !request.server.server.listening;
+  if (refusal.status >= 500 && !isAbandoned) {
     request.log.error(
       { route: request.routeOptions.url, fault: loggable(error) },
       refusal.code
