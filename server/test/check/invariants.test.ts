@@ -2,9 +2,10 @@ import { sql } from 'drizzle-orm';
 import { beforeAll, expect, it } from 'vitest';
 import { auditStore } from '../../src/check/invariants';
 import { useServer } from '../harness/server';
+import { newTrade } from '../market/trade';
 import { useCast } from '../permits/cast';
 
-const server = useServer();
+const server = useServer({ testPayments: true });
 const cast = useCast(server);
 
 beforeAll(async () => {
@@ -13,6 +14,15 @@ beforeAll(async () => {
   await cast.lessee.post(`/permits/${(await cast.issue()).id}/cancel`);
   await cast.issue();
   await cast.issue();
+
+  const trade = await newTrade(server);
+  await trade.placed();
+  await trade.paid();
+  const partSent = await trade.assigned(10);
+  await trade.dispatch(partSent, 4);
+  await trade.seller.post(`/orders/${partSent.id}/cancel`, {
+    reason: 'Flooded',
+  });
 });
 
 /** The findings after some damage, which is then rolled back. */
@@ -62,6 +72,20 @@ it.each([
     'has a gap',
   ],
   ['update permits set qr_payload = reverse(qr_payload)', 'QR is not signed'],
+  [
+    'update orders set dispatched_kg = 1 where closed_at is null',
+    "An order's tonnes",
+  ],
+  ['update permits set order_id = null', "An order's tonnes"],
+  [
+    "update permits set state = 'cancelled' where order_id is not null",
+    "An order's tonnes",
+  ],
+  ['delete from refunds', "An order's payments"],
+  ['update refunds set paise = paise + 1', "An order's payments"],
+  ["update payments set status = 'failed'", "An order's payments"],
+  ['update orders set paid_at = created_at', "An order's payments"],
+  ['update orders set closed_at = created_at', "An order's payments"],
 ])('notices: %s', async (damage, finding) => {
   expect(await findingsAfter(damage)).toContainEqual(
     expect.stringContaining(finding)
