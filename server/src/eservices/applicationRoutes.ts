@@ -1,20 +1,18 @@
 import { APPLICATION_ACTIONS } from '@mining-permits/contract/eservices';
-import { OFFICERS, ROLES, SELF_ROLES } from '@mining-permits/contract/roles';
-import { IdParams, PageOf } from '@mining-permits/contract/schemas/common';
+import { OFFICERS, SELF_ROLES } from '@mining-permits/contract/roles';
+import { IdParams } from '@mining-permits/contract/schemas/common';
 import {
   Application,
-  ApplicationQuery,
   NewApplication,
   Remarks,
 } from '@mining-permits/contract/schemas/eservices';
-import { applications } from '../db/tables/eservices';
 import type { Api } from '../http/api';
 import {
   moveApplication,
   presentApplications,
   submitApplication,
 } from './applications';
-import { listFilings, presenterOfOne, visibleFiling } from './filings';
+import { presenterOfOne } from './filings';
 
 const SUMMARIES = {
   review: 'Begin reviewing an application',
@@ -40,42 +38,6 @@ export function applicationRoutes(api: Api): void {
       request.write('audit.application_submitted', context =>
         shown(context, submitApplication(context, request.body))
       )
-  );
-
-  api.get(
-    '/applications',
-    {
-      config: { access: ROLES },
-      schema: {
-        summary: 'List the applications open to the caller',
-        querystring: ApplicationQuery,
-        response: { 200: PageOf(Application) },
-      },
-    },
-    async request => {
-      const context = request.context();
-      const page = await listFilings(context, applications, request.query);
-      return { ...page, items: await presentApplications(context, page.items) };
-    }
-  );
-
-  api.get(
-    '/applications/:id',
-    {
-      config: { access: ROLES },
-      schema: {
-        summary: 'Open an application, with its timeline',
-        params: IdParams,
-        response,
-      },
-    },
-    request => {
-      const context = request.context();
-      return shown(
-        context,
-        visibleFiling(context, applications, request.params.id)
-      );
-    }
   );
 
   for (const action of APPLICATION_ACTIONS) {

@@ -1,16 +1,14 @@
 import { COMPLAINT_ACTIONS } from '@mining-permits/contract/eservices';
-import { OFFICERS, ROLES, SELF_ROLES } from '@mining-permits/contract/roles';
-import { IdParams, PageOf } from '@mining-permits/contract/schemas/common';
+import { OFFICERS, SELF_ROLES } from '@mining-permits/contract/roles';
+import { IdParams } from '@mining-permits/contract/schemas/common';
 import {
   Complaint,
   COMPLAINT_MOVES,
-  ComplaintQuery,
 } from '@mining-permits/contract/schemas/eservices';
 import { SERVICE_FORMS } from '@mining-permits/contract/schemas/serviceForms';
-import { complaints } from '../db/tables/eservices';
 import type { Api } from '../http/api';
 import { fileComplaint, moveComplaint, presentComplaints } from './complaints';
-import { listFilings, presenterOfOne, visibleFiling } from './filings';
+import { presenterOfOne } from './filings';
 
 const SUMMARIES = {
   act: 'Begin action on a complaint',
@@ -36,42 +34,6 @@ export function complaintRoutes(api: Api): void {
       request.write('audit.complaint_filed', context =>
         shown(context, fileComplaint(context, request.body))
       )
-  );
-
-  api.get(
-    '/complaints',
-    {
-      config: { access: ROLES },
-      schema: {
-        summary: 'List the complaints open to the caller',
-        querystring: ComplaintQuery,
-        response: { 200: PageOf(Complaint) },
-      },
-    },
-    async request => {
-      const context = request.context();
-      const page = await listFilings(context, complaints, request.query);
-      return { ...page, items: await presentComplaints(context, page.items) };
-    }
-  );
-
-  api.get(
-    '/complaints/:id',
-    {
-      config: { access: ROLES },
-      schema: {
-        summary: 'Open a complaint, with its timeline',
-        params: IdParams,
-        response,
-      },
-    },
-    request => {
-      const context = request.context();
-      return shown(
-        context,
-        visibleFiling(context, complaints, request.params.id)
-      );
-    }
   );
 
   for (const action of COMPLAINT_ACTIONS) {

@@ -11,8 +11,9 @@ import { remark } from '../words';
 
 // A filing is a complaint or an application: a user sends it to a district.
 
-type Table = typeof complaints | typeof applications;
+export type Table = typeof complaints | typeof applications;
 type Row = Table['$inferSelect'];
+export type FilingQuery = Paging & { state?: Row['state']; district?: string };
 
 function whereVisible(table: Table, actor: Actor): SQL | undefined {
   if (hasRole(actor, DIRECTORATE)) return undefined;
@@ -27,7 +28,7 @@ const selectFrom = ({ db }: Context, table: Table) =>
 export const listFilings = <Of extends Table>(
   context: Context,
   table: Of,
-  query: Paging & { state?: Row['state']; district?: string }
+  query: FilingQuery
 ): Promise<Page<Of['$inferSelect']>> =>
   pageOf(
     selectFrom(context, table),
