@@ -40,6 +40,9 @@ function pair([one, two]: Angle[], first: Axis): LatLng | null {
 /** Longer than any row of a table of pillars. */
 const MAX_LINE_LENGTH = 300;
 const TOTAL_ROW = /^[\s,;"|]*(?:(?:grand )?total\b|कुल\s|योग(?![\p{L}\p{M}]))/iu;
+/** What a spreadsheet leaves in a cell that it could not work out, or fit. */
+const SHEET_ERROR =
+  /#(?:DIV\/0!|N\/A|NAME\?|NU(?:LL|M)!|REF!|VALUE!)|[,;|\t]#{3}/;
 
 function positionIn(line: string, first: Axis): LatLng | null {
   if (line.length > MAX_LINE_LENGTH) return null;
@@ -93,7 +96,8 @@ export function parsePillars(typed: string): PillarReading {
     const tooLong = line.length > MAX_LINE_LENGTH;
     const point = tooLong ? null : pillarIn(line, first, columns);
     if (TOTAL_ROW.test(line) && !(point && inIndia(point))) continue;
-    if (point) {
+    const spoilt = SHEET_ERROR.test(line) && !(point && isNear(point));
+    if (point && !spoilt) {
       const [start] = ring;
       if (
         ring.length > 2 &&
@@ -103,7 +107,7 @@ export function parsePillars(typed: string): PillarReading {
         rings.push(ring);
         ring = [];
       } else ring.push(point);
-    } else if (tooLong || resemblesPosition(line)) {
+    } else if (tooLong || spoilt || resemblesPosition(line)) {
       return { badLine: index + 1, text: line.trim().slice(0, 60) };
     } else {
       const named = firstAxisNamed(line);

@@ -106,6 +106,22 @@ describe('a table of pillars', () => {
     expect(parsePillars('No,Lat,Long\n1,,80.33')).toMatchObject({ badLine: 2 });
   });
 
+  test.each([
+    'B,#DIV/0!,80.33',
+    'B,#REF!,#REF!',
+    '2,#N/A,80.33',
+    '2\t#####\t#####',
+  ])(
+    "names a spreadsheet's error in %j, unless it is beside the point",
+    row => {
+      const above = 'A,25.47,80.33,#N/A\nTotal,#VALUE!,#VALUE!';
+      expect(parsePillars(`${above}\n${row}`)).toEqual({
+        badLine: 3,
+        text: row,
+      });
+    }
+  );
+
   test('starts another piece after coming back to the first pillar', () => {
     const ring = [...triangle, triangle[0]].map(formatPosition).join('\n');
     expect(parsePillars(`${ring}\n${ring}`)).toEqual({

@@ -74,7 +74,14 @@ it.each([
   ['boundary_missing', kml(line(A, B))],
   ['boundary_many_points', kml(polygon(...circle(10_001)))],
   ['boundary_file_large', kmz(' '.repeat(50_000_000))],
-  ['boundary_unreadable', '<kml><Document>'],
+  ['boundary_unreadable', kmz(kml(polygon(A, B, C))).subarray(0, 60)],
+  ['boundary_not_utf8', Buffer.from(kml(polygon(A, B, C)), 'utf16le')],
+  ['boundary_syntax', '<kml><Document>'],
+  ['boundary_syntax', `Lease 12\n${kml(polygon(A, B, C))}`],
+  [
+    'boundary_syntax',
+    `// Lease 12\n${JSON.stringify({ type: 'Polygon', coordinates: [[A, B, C, A]] }, null, 2)}`,
+  ],
   ['pillar_unreadable', '25.495 80.33\n25.495\n25.505 80.34\n25.505 80.33'],
 ])('refuses with %s', (code, file) => {
   expect(() => read(file)).toThrow(code);

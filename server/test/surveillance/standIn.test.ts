@@ -49,6 +49,8 @@ it('posts a file, naming the line that was refused', async () => {
 it.each([
   'vehicleRegNo,weightTonnes,capturedAt\nUP32AB0041,20.5,2027-01-31T14:05:00+05:30\n',
   '\ufeffGate log\r\n\r\nVehicle Reg No;Weight Tonnes;Captured At\r\nUP32AB0041;20,5;31/01/2027 14:05\r\n;;\r\n',
+  'plate,weight,time\nUP32AB0041,2.05E+01,2027-01-31 14:05\n',
+  'plate;weight;time\nUP32AB0041;205,0e-1;2027-01-31 14:05\n',
   '[{"vehicleRegNo":"UP32AB0041","weightTonnes":20.5,"capturedAt":"2027-01-31T14:05:00+05:30"}]',
 ])('reads %j', text => {
   const [{ event }, ...rest] = readEventFile(Buffer.from(text)).events;
@@ -58,6 +60,17 @@ it.each([
     parseInstant(event.capturedAt),
     rest,
   ]).toEqual(['UP32AB0041', 20.5, new Date('2027-01-31T08:35:00Z'), []]);
+});
+
+it('restores an id that a spreadsheet gave decimals, and refuses one it rounded', () => {
+  const idIn = id =>
+    readEventFile(Buffer.from(`id,plate\n${id},UP32AB0041`)).events[0].event.id;
+  expect(['1041.0', '1041.10', '12e4'].map(idIn)).toEqual([
+    '1041',
+    '1041.10',
+    '12e4',
+  ]);
+  expect(() => idIn('2.02701E+13')).toThrow('line 2: the id');
 });
 
 it('asks which way round a date is when the file does not show', () => {

@@ -9,11 +9,11 @@ import type { Drawing } from './drawing';
 /** Parsing takes time and memory by the element, whatever each holds. */
 const MAX_KML_TAGS = 50_000;
 
-function parsed<Result>(parse: () => Result): Result {
+function parsed<Result>(format: string, parse: () => Result): Result {
   try {
     return parse();
   } catch {
-    throw new Refusal('boundary_unreadable', { field: 'boundary' });
+    throw new Refusal('boundary_syntax', { format, field: 'boundary' });
   }
 }
 
@@ -30,7 +30,7 @@ export function kmlDrawing(text: string): Drawing {
   if (text.split('<', MAX_KML_TAGS + 1).length > MAX_KML_TAGS) {
     throw new Refusal('boundary_file_large', { field: 'boundary' });
   }
-  const kml = parsed(() =>
+  const kml = parsed('KML', () =>
     new DOMParser({ onError: onErrorStopParsing }).parseFromString(
       text,
       'text/xml'
@@ -59,7 +59,7 @@ export function kmlDrawing(text: string): Drawing {
 export function geoJsonDrawing(text: string): Drawing {
   const drawing: Drawing = { polygons: [], lines: [], points: [] };
   const line = (value: unknown): Position[] => listOf(value).map(positionOf);
-  const queue: unknown[] = [parsed(() => JSON.parse(text))];
+  const queue: unknown[] = [parsed('GeoJSON', () => JSON.parse(text))];
   for (const node of queue) {
     const { type, coordinates, features, geometry, geometries } = Object(
       node

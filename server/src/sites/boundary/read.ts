@@ -52,13 +52,16 @@ function drawingIn(file: Buffer): Drawing {
   const bytes =
     file.toString('latin1', 0, 4) === 'PK\x03\x04' ? kmlIn(file) : file;
   if (bytes.includes(0))
-    throw new Refusal('boundary_unreadable', { field: 'boundary' });
+    throw new Refusal('boundary_not_utf8', { field: 'boundary' });
   if (bytes.length > MAX_TEXT_BYTES)
     throw new Refusal('boundary_file_large', { field: 'boundary' });
   const text = new TextDecoder().decode(bytes);
   const start = text.trimStart();
-  if (start.startsWith('<')) return kmlDrawing(start);
-  return start.startsWith('{') ? geoJsonDrawing(start) : pillarDrawing(text);
+  // Under a stray line too, or their numbers would be taken for pillars.
+  if (/^<|<kml\b/.test(start)) return kmlDrawing(start);
+  return /^\{|"coordinates"\s*:/.test(start)
+    ? geoJsonDrawing(start)
+    : pillarDrawing(text);
 }
 
 /** Reads KML, KMZ, GeoJSON or a table of pillars, told apart by content. */
