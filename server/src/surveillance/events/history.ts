@@ -11,7 +11,6 @@ import { CLOCK_DRIFT_MS } from '../rules/matching';
 import type { EventRow } from './arrival';
 
 export interface Seen extends Sighting {
-  id: string;
   loaded: boolean;
   isScan: boolean;
 }
@@ -44,7 +43,6 @@ type PermitTuple = [
   LatLng | null,
 ];
 type SeenTuple = [
-  string,
   number,
   number,
   number,
@@ -56,7 +54,7 @@ type SeenTuple = [
 ];
 
 const ms = (column: string): SQL =>
-  sql.raw(`round(date_part('epoch', ${column}) * 1000)`);
+  sql.raw(`(date_part('epoch', ${column}) * 1000)::int8`);
 const span = (length: number): SQL =>
   sql.raw(`interval '${length} milliseconds'`);
 
@@ -75,7 +73,7 @@ const permitWhere = (condition: SQL, order: SQL): SQL => sql`(
   order by ${order} limit 1)`;
 
 const seenWhere = (condition: SQL, order: SQL): SQL => sql`array(
-  select json_build_array(id, ${ms('captured_at')}, lat, lng, checkpoint_id,
+  select json_build_array(${ms('captured_at')}, lat, lng, checkpoint_id,
     permit_id, ${ms('passage_at')}, load = 'loaded', is_scan)
   from ${checkpointEvents}
   where reg_no = asked.plate and passage_at is not null and ${condition}
@@ -125,14 +123,13 @@ const permitOf = (row: PermitTuple | null): PermitFacts | null =>
   };
 
 const seenOf = (row: SeenTuple): Seen => ({
-  id: row[0],
-  at: row[1],
-  point: { lat: row[2], lng: row[3] },
-  gateId: row[4],
-  permitId: row[5],
-  passageAt: row[6],
-  loaded: row[7],
-  isScan: row[8],
+  at: row[0],
+  point: { lat: row[1], lng: row[2] },
+  gateId: row[3],
+  permitId: row[4],
+  passageAt: row[5],
+  loaded: row[6],
+  isScan: row[7],
 });
 
 /** One query for any number of events. Their plates must be locked. */

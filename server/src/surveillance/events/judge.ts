@@ -46,9 +46,7 @@ function judge(
 
   const point = { lat: event.lat, lng: event.lng };
   const gateId = event.checkpointId;
-  const sightings = history.sightings
-    .filter(({ id }) => id !== event.id)
-    .concat(alsoSeen);
+  const sightings = history.sightings.concat(alsoSeen);
   const scans = sightings.filter(
     seen => seen.isScan && seen.gateId === gateId && seen.permitId === live?.id
   );
@@ -59,7 +57,6 @@ function judge(
   event.passageAt = new Date(passageAt);
   event.isScan = live !== null;
   alsoSeen.push({
-    id: event.id,
     at,
     point,
     gateId,

@@ -4,6 +4,7 @@ import type { Db } from '../../db/store';
 import { checkpointEvents } from '../../db/tables/surveillance';
 import type { AlertRow } from '../alerts/present';
 import { draftAlerts, markScans, raiseAlerts } from './consequences';
+import type { EventRow } from './arrival';
 import { historiesOf } from './history';
 import { judgeAll, type Judgement } from './judge';
 import type { LeaseMap } from './leaseMap';
@@ -31,6 +32,13 @@ export async function judgeAgain(
   const [identity] = await identify(db, [newPlate ?? stored.regNo!]);
   const event = { ...stored, regNo: identity!.plate };
   if (event.regNo !== stored.regNo) event.firstReading ??= stored.regNo;
+  const save = (columns: Partial<EventRow>) =>
+    db
+      .update(checkpointEvents)
+      .set(columns)
+      .where(eq(checkpointEvents.id, eventId));
+  // Out of any passage, it is not among its own plate's sightings.
+  await save({ passageAt: null });
   const [history] = await historiesOf(db, [event]);
   const [judgement] = judgeAll(
     [
@@ -43,10 +51,7 @@ export async function judgeAgain(
     ],
     leases
   );
-  await db
-    .update(checkpointEvents)
-    .set(event)
-    .where(eq(checkpointEvents.id, eventId));
+  await save(event);
   await markScans(db, [judgement!]);
   return judgement!;
 }
