@@ -3,8 +3,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
 import { expect, it, onTestFinished } from 'vitest';
+import { backUp } from '../../src/backup/backup';
+import { restore } from '../../src/backup/restore';
 import { auditStore } from '../../src/check/invariants';
 import { formatOf } from '../../src/db/migrate';
+import { connectStore } from '../../src/db/open';
 import { openServer } from '../../src/open';
 import { caller, inProcess } from '../harness/caller';
 import { emptyStore } from '../harness/database';
@@ -15,13 +18,17 @@ const FIXTURES = readdirSync(import.meta.dirname).flatMap(
   name => /^(format-\d+)\.json$/.exec(name)?.[1] ?? []
 );
 
-it.each(FIXTURES)('opens a store of %s whole', async fixture => {
-  const { dataDir, remove } = await emptyStore({ embedded: true });
-  execFileSync('tar', ['-x', '-C', dataDir], {
+async function unpacked(fixture) {
+  const place = await emptyStore({ embedded: true });
+  execFileSync('tar', ['-x', '-C', place.dataDir], {
     input: brotliDecompressSync(read(`${fixture}.tar.br`)),
   });
+  return place;
+}
+
+async function expectWhole(fixture, { remove, ...location }) {
   const { app, services, close } = await openServer({
-    dataDir,
+    ...location,
     demo: false,
     testPayments: true,
     clock: () => new Date(MADE_AT),
@@ -44,4 +51,19 @@ it.each(FIXTURES)('opens a store of %s whole', async fixture => {
     (await admin.try.get(photoUrl.replace('/api', ''))).headers['content-type']
   ).toBe('image/jpeg');
   expect(await auditStore(services)).toEqual([]);
+}
+
+it.each(FIXTURES)('opens a store of %s whole', async fixture =>
+  expectWhole(fixture, await unpacked(fixture))
+);
+
+it.each(FIXTURES)('restores a backup of %s whole', async fixture => {
+  const [old, fresh] = [await unpacked(fixture), await emptyStore()];
+  onTestFinished(old.remove);
+  const [from, to] = [await connectStore(old), await connectStore(fresh)];
+  const archive = join(old.dataDir, 'backup.tar.gz');
+  await backUp(from, old.dataDir, archive);
+  await restore(to, fresh.dataDir, archive);
+  await Promise.all([from.close(), to.close()]);
+  await expectWhole(fixture, fresh);
 });
