@@ -91,13 +91,8 @@ export const ALERT_ACTIONS = [
 ] as const;
 export type AlertAction = (typeof ALERT_ACTIONS)[number];
 
-export const HINT_KINDS = [
-  'near_plate',
-  'photo_differs',
-  'empty_return',
-  'desilting',
-] as const;
-export type HintKind = (typeof HINT_KINDS)[number];
+export type HintKind =
+  'near_plate' | 'photo_differs' | 'empty_return' | 'desilting';
 
 export const LOADS = ['loaded', 'empty', 'unknown'] as const;
 export type Load = (typeof LOADS)[number];

@@ -3,7 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Actor } from '../services';
 
 /** The one district that an officer is held to; none for the directorate. */
-export const ownDistrict = (officer: Actor): string | undefined =>
+const ownDistrict = (officer: Actor): string | undefined =>
   officer.role === 'district_officer' ? officer.district! : undefined;
 
 export const coversDistrict = (officer: Actor, district: string): boolean =>

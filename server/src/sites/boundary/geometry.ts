@@ -18,7 +18,7 @@ const GRID = 1e7;
 const WGS84 = { polarRadius: 6_356_752.314, eccentricitySquared: 0.00669438 };
 const SQUARE_METRES_PER_HA = 10_000;
 
-export const toPath = (ring: Position[]): Path64 =>
+const toPath = (ring: Position[]): Path64 =>
   ring.map(([lng, lat]) => ({
     x: Math.round(lng! * GRID),
     y: Math.round(lat! * GRID),

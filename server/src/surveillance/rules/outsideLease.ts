@@ -1,7 +1,7 @@
 import { kmBetween } from '@mining-permits/contract/places';
 import type { Rule } from './facts';
 
-export const LEASE_MARGIN_M = 25;
+const LEASE_MARGIN_M = 25;
 const STOCKYARD_RADIUS_M = 500;
 
 export const outsideLease: Rule = facts => {
