@@ -4,8 +4,15 @@ import { Refusal } from '../refusal';
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 50;
+/** A progressive JPEG or an interlaced PNG is unpacked whole, not in strips. */
+const MAX_PROGRESSIVE_MEGAPIXELS = 13;
 /** Twice what the app sends. Turning a larger one takes too much memory. */
 const REDRAWN_MEGAPIXELS = 4;
+
+function limitSize({ width, height }: Metadata, limit: number): void {
+  if (width * height > limit * 1e6)
+    throw new Refusal('photo_too_large', { limit });
+}
 
 /** Reads only the header, so a small file that unpacks hugely costs nothing. */
 async function headerOf(
@@ -20,9 +27,7 @@ async function headerOf(
       .catch(() => null));
   if (!photo || !PHOTO_FORMATS.includes(photo.format))
     throw new Refusal(otherwise);
-  if (photo.width * photo.height > MAX_MEGAPIXELS * 1e6) {
-    throw new Refusal('photo_too_large', { limit: MAX_MEGAPIXELS });
-  }
+  limitSize(photo, MAX_MEGAPIXELS);
   return photo;
 }
 
@@ -56,10 +61,9 @@ export async function documentOf(
 ): Promise<{ contentType: string; bytes: Buffer }> {
   if (bytes.toString('latin1', 0, 5) === '%PDF-')
     return { contentType: 'application/pdf', bytes };
-  const { format, autoOrient, exif, xmp, iptc } = await headerOf(
-    bytes,
-    'file_type'
-  );
+  const photo = await headerOf(bytes, 'file_type');
+  const { format, autoOrient, exif, xmp, iptc } = photo;
+  if (photo.isProgressive) limitSize(photo, MAX_PROGRESSIVE_MEGAPIXELS);
   // One at a time, so that many uploads take the memory of one.
   const redrawn = await inTurn('redraw', () => redraw(bytes, autoOrient));
   // Redrawing costs sharpness, except in a PNG, whose header may not tell all.

@@ -75,3 +75,16 @@ test("a gate's photo is evidence, kept as sent even if cut short", async () => {
   );
   expect((await download(cast.officer, photoUrl)).equals(sent)).toBe(true);
 });
+
+test('a large photo is refused only if it must be unpacked whole', async () => {
+  const large = progressive =>
+    sharp({
+      create: { width: 4000, height: 3500, channels: 3, background: 'grey' },
+    })
+      .jpeg({ progressive })
+      .toBuffer();
+  expect((await upload(await large(false))).status).toBe(200);
+  expect((await upload(await large(true))).body.message).toBe(
+    'The photo is over 13 megapixels'
+  );
+});
