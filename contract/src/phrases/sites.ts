@@ -66,11 +66,6 @@ export const siteRefusals = {
     en: 'This is not a KML, KMZ, GeoJSON or pillar file that can be read',
     hi: 'यह पढ़ने योग्य KML, KMZ, GeoJSON या खंभों की फ़ाइल नहीं है',
   },
-  boundary_not_utf8: {
-    status: 400,
-    en: 'This is not a UTF-8 text file. Save it as KML, GeoJSON or "CSV UTF-8", not as Unicode text (UTF-16)',
-    hi: 'यह UTF-8 टेक्स्ट फ़ाइल नहीं है। इसे यूनिकोड टेक्स्ट (UTF-16) के बजाय KML, GeoJSON या "CSV UTF-8" में सहेजें',
-  },
   boundary_syntax: {
     status: 400,
     en: 'This {{format}} is cut short, or holds something that {{format}} does not allow, such as a note above it. Export it again',

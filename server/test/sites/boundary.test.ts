@@ -34,6 +34,17 @@ it.each([
   ['an open line', kml(line(A, B, C, D))],
   ['a line for each side', kml(line(A, B), line(D, C), line(B, C), line(D, A))],
   ['overlapping pieces', kml(polygon(A, B, C, D), polygon(A, B, C))],
+  [
+    'KML saved as Unicode text',
+    Buffer.from(kml(polygon(A, B, C, D)), 'utf16le'),
+  ],
+  [
+    'pillars saved as Unicode text',
+    Buffer.from(
+      `\ufeff${[A, B, C, D].map(([lng, lat]) => `${lat}\t${lng}`).join('\r\n')}`,
+      'utf16le'
+    ),
+  ],
   ['a KMZ', kmz(kml(polygon(D, C, B, A)))],
   [
     'GeoJSON',
@@ -75,7 +86,7 @@ it.each([
   ['boundary_many_points', kml(polygon(...circle(10_001)))],
   ['boundary_file_large', kmz(' '.repeat(50_000_000))],
   ['boundary_unreadable', kmz(kml(polygon(A, B, C))).subarray(0, 60)],
-  ['boundary_not_utf8', Buffer.from(kml(polygon(A, B, C)), 'utf16le')],
+  ['boundary_unreadable', Buffer.alloc(64)],
   ['boundary_syntax', '<kml><Document>'],
   ['boundary_syntax', `Lease 12\n${kml(polygon(A, B, C))}`],
   [

@@ -46,6 +46,13 @@ it('posts a file, naming the line that was refused', async () => {
   expect(output).toMatch(/RJ14GA0007.*\n {2}high no_permit.*\nline 2 refused/);
 });
 
+it('reads a table that a spreadsheet saved as Unicode text', () => {
+  const table = '\ufeffplate\tweight\r\nUP32AB0041\t20.5\r\n';
+  expect(readEventFile(Buffer.from(table, 'utf16le')).events).toMatchObject([
+    { event: { vehicleRegNo: 'UP32AB0041', weightTonnes: 20.5 } },
+  ]);
+});
+
 it.each([
   'vehicleRegNo,weightTonnes,capturedAt\nUP32AB0041,20.5,2027-01-31T14:05:00+05:30\n',
   '\ufeffGate log\r\n\r\nVehicle Reg No;Weight Tonnes;Captured At\r\nUP32AB0041;20,5;31/01/2027 14:05\r\n;;\r\n',

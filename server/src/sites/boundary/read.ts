@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import type { BoundaryReading } from '@mining-permits/contract/schemas/sites';
 import { Unzip, UnzipInflate } from 'fflate';
 import { Refusal } from '../../refusal';
@@ -51,11 +52,11 @@ function kmlIn(archive: Buffer): Buffer {
 function drawingIn(file: Buffer): Drawing {
   const bytes =
     file.toString('latin1', 0, 4) === 'PK\x03\x04' ? kmlIn(file) : file;
-  if (bytes.includes(0))
-    throw new Refusal('boundary_not_utf8', { field: 'boundary' });
   if (bytes.length > MAX_TEXT_BYTES)
     throw new Refusal('boundary_file_large', { field: 'boundary' });
-  const text = new TextDecoder().decode(bytes);
+  const text = legacyHookDecode(bytes);
+  if (text.includes('\0'))
+    throw new Refusal('boundary_unreadable', { field: 'boundary' });
   const start = text.trimStart();
   // Under a stray line too, or their numbers would be taken for pillars.
   if (/^<|<kml\b/.test(start)) return kmlDrawing(start);
