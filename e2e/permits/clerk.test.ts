@@ -208,6 +208,7 @@ test('a stockist with no stock is asked for the mineral, and then stopped at the
   await fillPermit(page, await cast.carrier.addTruck(), 15);
   await page.press('Issue');
   await page.sees('This is required');
+  await page.front().locator(':focus').getByText('Choose').waitFor();
   await page.choose('Mineral', 'Sand');
   await page.press('Issue');
   await page.sees('Check the marked fields');

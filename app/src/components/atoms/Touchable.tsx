@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { haptics } from '../../services/haptics';
@@ -12,6 +13,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   feel?: 'tap' | 'action';
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** Whatever can be tapped: thumb-sized, with a pressed state and a buzz. */

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { colors, space } from '../../theme';
 import { Icon, type IconName } from '../atoms/Icon';
 import { inputFrame } from '../atoms/Input';
@@ -13,6 +14,8 @@ interface PickerButtonProps {
   icon?: IconName;
   invalid?: boolean;
   onPress: () => void;
+  /** Its field's, so that the form can bring an error into view. */
+  ref?: Ref<View>;
 }
 
 /** Looks like an input, and opens whatever picks the value. */
@@ -22,11 +25,13 @@ export function PickerButton({
   icon = 'chevron-down',
   invalid,
   onPress,
+  ref,
 }: PickerButtonProps): ReactElement {
   const { t } = useTranslation();
   const shown = value || t('form.choose');
   return (
     <Touchable
+      ref={ref}
       aria-label={`${label}: ${shown}`}
       onPress={onPress}
       style={[

@@ -14,9 +14,10 @@ export function PlaceField<Values extends FieldValues>({
   const [open, setOpen] = useState(false);
   return (
     <Field {...field}>
-      {({ value, onChange, invalid }) => (
+      {({ value, onChange, invalid, ref }) => (
         <>
           <PickerButton
+            ref={ref}
             icon="location-outline"
             label={field.label}
             value={value?.name}

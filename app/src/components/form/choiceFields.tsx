@@ -24,9 +24,10 @@ export function SelectField<Values extends FieldValues>({
   const [open, setOpen] = useState(false);
   return (
     <Field {...field}>
-      {({ value, onChange, invalid }) => (
+      {({ value, onChange, invalid, ref }) => (
         <>
           <PickerButton
+            ref={ref}
             label={field.label}
             value={options.find(option => option.value === value)?.label}
             invalid={invalid}

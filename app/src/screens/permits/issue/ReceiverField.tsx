@@ -86,9 +86,10 @@ export function ReceiverField({ form }: IssueForm): ReactElement {
       label={label}
       optional
     >
-      {({ value, onChange, invalid }) => (
+      {({ value, onChange, invalid, ref }) => (
         <>
           <PickerButton
+            ref={ref}
             icon="person-outline"
             label={label}
             value={value?.name}
