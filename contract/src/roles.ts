@@ -17,6 +17,8 @@ export const RECEIVERS = [...SELLERS, 'department'] as const;
 
 /** Order from the marketplace. */
 export const BUYERS = [...PUBLIC_ROLES, 'department'] as const;
+/** Buy or sell, and so may have loads to confirm. */
+export const TRADERS = [...BUYERS, ...SELLERS] as const;
 /** Have orders to follow: their own or, for the directorate, all. */
 export const ORDER_ROLES = [...SELF_ROLES, ...DIRECTORATE] as const;
 

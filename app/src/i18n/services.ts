@@ -40,7 +40,7 @@ export const services = {
     under_review: { en: 'Under review', hi: 'जाँच जारी' },
     approved: { en: 'Approved', hi: 'स्वीकृत' },
     rejected: { en: 'Rejected', hi: 'अस्वीकृत' },
-    open: { en: 'Open', hi: 'खुली' },
+    open: { en: 'Open', hi: 'दर्ज हुई' },
     under_action: { en: 'Under action', hi: 'कार्रवाई जारी' },
     closed: { en: 'Closed', hi: 'बंद' },
   },

@@ -54,7 +54,7 @@ export const sites = {
   send: { en: 'Send for approval', hi: 'स्वीकृति के लिए भेजें' },
   sent: { en: 'Sent for approval', hi: 'स्वीकृति के लिए भेजा गया' },
   boundary: {
-    label: { en: 'Boundary', hi: 'सीमा' },
+    label: { en: 'Boundary', hi: 'पट्टे की चौहद्दी' },
     hint: {
       en: 'A KML, KMZ or GeoJSON file, or the pillars’ coordinates.',
       hi: 'KML, KMZ या GeoJSON फ़ाइल, या सीमा स्तंभों के निर्देशांक।',

@@ -54,7 +54,7 @@ export const stock = {
     en: "A stockyard's receipts come from permits. Confirm an incoming load to add it.",
     hi: 'भंडारण स्थल में माल परमिट से आता है। जोड़ने के लिए आने वाली खेप की पुष्टि करें।',
   },
-  now: { en: '{{before}} now', hi: 'अभी {{before}}' },
+  now: { en: '{{before}} in stock now', hi: 'अभी स्टॉक में {{before}} है' },
   change: {
     en: '{{before}} now, {{after}} after this',
     hi: 'अभी {{before}}, इसके बाद {{after}}',

@@ -19,7 +19,7 @@ export const eserviceRefusals = {
   period_backwards: {
     status: 400,
     en: 'The last day is before the first',
-    hi: 'आख़िरी दिन पहले दिन से पहले का है',
+    hi: 'आख़िरी दिन शुरू की तारीख़ से पहले नहीं हो सकता',
   },
   period_too_long: {
     status: 400,

@@ -1,10 +1,10 @@
 import type { Mineral } from '@mining-permits/contract/enums';
 import { toKg } from '@mining-permits/contract/quantities';
 import {
-  BUYERS,
   DIRECTORATE,
   hasRole,
   SELLERS,
+  TRADERS,
 } from '@mining-permits/contract/roles';
 import type {
   NewStockEntry,
@@ -80,7 +80,7 @@ export async function recordEntry(
   if (permitId) return confirmPermit(context, permitId, input);
 
   // A buyer's stock comes only by permit, but may need correcting too.
-  const holders = kind === 'adjustment' ? [...SELLERS, ...BUYERS] : SELLERS;
+  const holders = kind === 'adjustment' ? TRADERS : SELLERS;
   if (!hasRole(owner, holders)) throw new Refusal('owner_holds_no_stock');
   if (kind === 'receipt' && !(await mines(context, mineral))) {
     throw new Refusal('receipt_needs_permit', { field: 'mineral' });

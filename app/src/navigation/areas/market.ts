@@ -4,6 +4,7 @@ import {
   DIRECTORATE,
   ORDER_ROLES,
   SELLERS,
+  TRADERS,
 } from '@mining-permits/contract/roles';
 import { type Area, type CountTile, lazyParts, type Shortcut } from '../area';
 
@@ -23,7 +24,6 @@ declare module '../params' {
 
 const part = lazyParts(() => import('../../screens/market'));
 
-const TRADERS = [...BUYERS, ...SELLERS];
 const CARRIERS = ['transporter'] as const;
 
 const queue = (only: OrderQueue): Omit<CountTile, 'roles' | 'count'> => ({

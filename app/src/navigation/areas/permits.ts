@@ -1,8 +1,8 @@
 import {
   OFFICERS,
-  BUYERS,
   ROLES,
   SELLERS,
+  TRADERS,
 } from '@mining-permits/contract/roles';
 import { type Area, lazyParts } from '../area';
 
@@ -54,7 +54,7 @@ export const permits: Area = {
     { ...live, roles: SELLERS },
     { ...live, roles: ['transporter'], banner: 'permits.liveBanner' },
     {
-      roles: [...BUYERS, ...SELLERS],
+      roles: TRADERS,
       count: 'incomingPermits',
       label: 'permits.incoming',
       icon: 'download',

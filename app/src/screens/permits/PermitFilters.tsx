@@ -1,6 +1,6 @@
 import { PERMIT_STATES, PERMIT_TYPES } from '@mining-permits/contract/enums';
 import { parsePermitNumber } from '@mining-permits/contract/permitTerms';
-import { hasRole, RECEIVERS } from '@mining-permits/contract/roles';
+import { hasRole, TRADERS } from '@mining-permits/contract/roles';
 import type { PermitQuery } from '@mining-permits/contract/schemas/permits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -73,7 +73,7 @@ export function PermitFilters({
       </Row>
       <ChipRow>
         {onlyChip('live')}
-        {hasRole(user, RECEIVERS) && onlyChip('incoming')}
+        {hasRole(user, TRADERS) && onlyChip('incoming')}
         <FilterChip
           label={t('common.status')}
           options={PERMIT_STATES.map(value => ({

@@ -74,6 +74,7 @@ export function PermitDetailScreen({
       },
       ...permit.actions.map(action => ({
         label: t(`permits.${action}.label`),
+        ...(action === 'cancel' && { variant: 'secondary' as const }),
         ...(action === 'void' && { variant: 'danger' as const }),
         onPress: () => setOpen(action),
       })),
