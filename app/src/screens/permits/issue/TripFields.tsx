@@ -70,13 +70,6 @@ export function TripFields({
           </ChipRow>
         )}
       </Column>
-      <TextField
-        control={control}
-        name="address"
-        label={t('issue.address')}
-        maxLength={MAX_ADDRESS_LENGTH}
-        optional
-      />
       <NumberField
         control={control}
         name="validityHours"
@@ -89,6 +82,13 @@ export function TripFields({
           t('issue.proposed', { hours, km: Math.round(kmBetween(from, to)) })
         }
         selectTextOnFocus
+      />
+      <TextField
+        control={control}
+        name="address"
+        label={t('issue.address')}
+        maxLength={MAX_ADDRESS_LENGTH}
+        optional
       />
     </>
   );
