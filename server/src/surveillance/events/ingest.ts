@@ -37,7 +37,7 @@ type Outcome = CheckpointEvent[] | Refusal;
 type Entry = Arrival & Pick<Upload, 'gate' | 'photo'>;
 
 /** Batches this size seldom share a plate, so they seldom wait for each other. */
-const EVENTS_A_BATCH = 100;
+const EVENTS_A_BATCH = 200;
 const LANES = 3;
 
 const insertEvents = bulkInsert(checkpointEvents);
