@@ -1,9 +1,14 @@
 -- The stated cost keeps the planner from calling it row by row.
-CREATE FUNCTION short_parts(whole text) RETURNS text[] LANGUAGE sql IMMUTABLE STRICT COST 10000 AS $$
-  SELECT array(
-    SELECT lower(substr(whole, start, width))
-    FROM generate_series(1, length(whole)) AS start, generate_series(1, 2) AS width)
-$$;
+CREATE FUNCTION short_parts(whole text) RETURNS text[] LANGUAGE plpgsql IMMUTABLE STRICT COST 10000 AS $$
+DECLARE
+  folded text := lower(whole);
+  parts text[] := string_to_array(folded, NULL);
+BEGIN
+  FOR start IN 1 .. length(folded) - 1 LOOP
+    parts := array_append(parts, substr(folded, start, 2));
+  END LOOP;
+  RETURN parts;
+END $$;
 --> statement-breakpoint
 DROP INDEX "permits_reg_no_issued_at_id_index";--> statement-breakpoint
 CREATE INDEX "users_name_short_part" ON "users" USING gin (short_parts("name"));--> statement-breakpoint
