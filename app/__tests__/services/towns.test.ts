@@ -1,5 +1,5 @@
 import { placeAt } from '../../src/services/towns/places';
-import { searchTowns } from '../../src/services/towns/towns';
+import { allTowns, searchTowns } from '../../src/services/towns/towns';
 
 const names = typed => searchTowns(typed).map(({ name }) => name);
 
@@ -14,6 +14,11 @@ test('a district in either language gives its headquarters once, then its towns'
     expect(names(typed).slice(0, 2)).toEqual(['Banda', 'Atarra']);
   }
   expect(names('अलीगढ')[0]).toBe('Aligarh');
+});
+
+test('every town has a Hindi name, and is found by it', () => {
+  expect(allTowns().filter(({ hi }) => /[a-z]/i.test(hi))).toEqual([]);
+  expect(names('अतर्रा')).toEqual(['Atarra']);
 });
 
 test('text with no letters, or no such town, finds nothing', () => {

@@ -18,7 +18,7 @@ export const device = {
   },
   noTown: {
     en: 'No such town. Try the nearest large one or its district, then tap the map.',
-    hi: 'यह कस्बा नहीं मिला। ज़िले का नाम या अंग्रेज़ी में कस्बे का नाम लिखें, फिर नक्शे पर छुएँ।',
+    hi: 'यह कस्बा नहीं मिला। पास के बड़े कस्बे या ज़िले का नाम लिखें, फिर नक्शे पर छुएँ।',
   },
   swapped: {
     en: 'These look swapped. Type the latitude first, then the longitude.',

@@ -1,3 +1,3 @@
 /** The state's towns, the largest first. */
-declare const rows: [name: string, lng: number, lat: number][];
+declare const rows: [name: string, hi: string, lng: number, lat: number][];
 export default rows;

@@ -9,8 +9,7 @@ import rows from './townTable';
 
 export interface Town extends LatLng {
   name: string;
-  /** Only a district's headquarters has a Hindi name. */
-  hi?: string;
+  hi: string;
   /** The nearest headquarters, which tells towns of one name apart. */
   near?: Town;
 }
@@ -34,8 +33,9 @@ export function allTowns(): Town[] {
   towns ??= [
     ...DISTRICTS,
     ...rows
-      .map(([name, lng, lat]) => ({
+      .map(([name, hi, lng, lat]) => ({
         name,
+        hi,
         lat,
         lng,
         near: nearestDistrict({ lat, lng }),
@@ -50,10 +50,10 @@ export function allTowns(): Town[] {
 }
 
 export const townName = (town: Town, language: Language): string =>
-  (language === 'hi' && town.hi) || town.name;
+  language === 'hi' ? town.hi : town.name;
 
 const spellings = (town?: Town): string[] =>
-  town ? [fold(town.name), fold(town.hi ?? '')] : [];
+  town ? [fold(town.name), fold(town.hi)] : [];
 
 /** Names that start with the text, then hold it, then towns near those. */
 export function searchTowns(typed: string): Town[] {
