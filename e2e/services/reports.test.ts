@@ -71,9 +71,9 @@ test('the directorate reads each report, and exports one', async () => {
   await page.expectAccessible();
 
   await page.tap('30 days');
-  await page.enter({ 'First day': '1/1/2020', 'Last day': '31/3/2020' });
+  await page.enter({ From: '1/1/2020', To: '31/3/2020' });
   await page.shot('reports-period');
-  await page.press('Show');
+  await page.press('Done');
   await page.sees('Nothing in this period');
 
   const hindi = await app.open(directorate, {

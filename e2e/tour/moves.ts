@@ -40,6 +40,9 @@ export async function inspect(page, language, name) {
     if ((language === 'en') === (viewport === PHONE)) {
       expect.soft(await page.violations(), name).toEqual([]);
     }
+    // A map draws some time after it is shown or resized.
+    if (await page.front().locator('canvas').count())
+      await page.waitForTimeout(500);
     await page.shot(`tour/${viewport.width}-${language}-${name}`);
     const width = await page.evaluate(
       () => document.documentElement.scrollWidth

@@ -40,11 +40,8 @@ export const alertDetail = {
     en: 'No permit had been issued to this plate by then',
     hi: 'उस समय तक इस नंबर पर कोई परमिट जारी नहीं हुआ था',
   },
-  issuer: { en: 'Issuer', hi: 'जारीकर्ता' },
-  destination: { en: 'Destination', hi: 'गंतव्य' },
-  issued: { en: 'Issued', hi: 'जारी हुआ' },
-  validUntil: { en: 'Valid until', hi: 'कब तक वैध' },
 
+  sightings: { en: 'Where gates saw this plate', hi: 'यह नंबर किन गेटों पर दिखा' },
   thisEvent: { en: 'This event', hi: 'यही घटना' },
   earlier: { en: 'Show earlier', hi: 'पुराने दिखाएँ' },
   withNote: { en: '{{message}}: “{{note}}”', hi: '{{message}}: “{{note}}”' },

@@ -16,11 +16,10 @@ export const alerts = {
   },
   count_one: { en: '{{count}} alert', hi: '{{count}} अलर्ट' },
   count_other: { en: '{{count}} alerts', hi: '{{count}} अलर्ट' },
-  highCount: { en: '{{value}} high', hi: '{{value}} गंभीर' },
+  highCount: { en: '{{value}} high open', hi: '{{value}} नए गंभीर' },
   openCount: { en: '{{value}} open', hi: '{{value}} नए' },
   allClear: { en: 'None open', hi: 'कोई नया नहीं' },
-  findPlate: { en: 'Search by plate', hi: 'गाड़ी नंबर से खोजें' },
-  state: { en: 'Any status', hi: 'हर स्थिति' },
+  findPlate: { en: 'Search by plate', hi: 'गाड़ी नंबर खोजें' },
   kind: { en: 'Kind', hi: 'प्रकार' },
   byPlate: { en: 'By plate', hi: 'गाड़ी के अनुसार' },
   showOnMap: {

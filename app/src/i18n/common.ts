@@ -60,7 +60,7 @@ export const common = {
     lessee: { en: 'Lessee', hi: 'पट्टाधारक' },
     stockist: { en: 'Stockist', hi: 'भंडारणकर्ता' },
     transporter: { en: 'Transporter', hi: 'ट्रांसपोर्टर' },
-    district_officer: { en: 'District officer', hi: 'ज़िला अधिकारी' },
+    district_officer: { en: 'District officer', hi: 'ज़िला खान अधिकारी' },
     directorate_officer: { en: 'Directorate officer', hi: 'निदेशालय अधिकारी' },
     directorate_admin: { en: 'Directorate admin', hi: 'निदेशालय प्रशासक' },
   },

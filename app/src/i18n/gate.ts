@@ -34,7 +34,7 @@ export const gate = {
     title: { en: 'Reset password', hi: 'पासवर्ड रीसेट' },
     help: {
       en: 'Ask for a one-time code. Citizens, farmers and transporters get it from their district officer; others from the directorate.',
-      hi: 'एक बार चलने वाला कोड माँगें। नागरिक, किसान और ट्रांसपोर्टर को यह ज़िला अधिकारी से मिलता है, बाकी सबको निदेशालय से।',
+      hi: 'एक बार चलने वाला कोड माँगें। नागरिक, किसान और ट्रांसपोर्टर को यह ज़िला खान अधिकारी से मिलता है, बाकी सबको निदेशालय से।',
     },
     code: { en: 'Reset code', hi: 'रीसेट कोड' },
     submit: { en: 'Save and sign in', hi: 'सहेजें और साइन इन करें' },

@@ -8,6 +8,7 @@ export const gates = {
     en: 'No gate has been retired',
     hi: 'कोई गेट बंद नहीं किया गया है',
   },
+  showRetired: { en: 'Retired gates', hi: 'बंद किए गए गेट' },
   summary: { en: 'Gate status', hi: 'गेटों की स्थिति' },
   marks: {
     working: { en: 'Working', hi: 'चालू' },
@@ -64,8 +65,8 @@ export const gates = {
       hi: 'फ़ोटो जिनका नंबर भरना बाकी है: {{value}}',
     },
     help: {
-      en: 'The plate reader was not sure of these photos. Each is judged once you type its plate.',
-      hi: 'इन फ़ोटो में नंबर पक्का नहीं पढ़ा जा सका। आपके नंबर लिखते ही इनकी जाँच होगी।',
+      en: 'Photos that the plate reader is not sure of wait here. Each is judged once you type its plate.',
+      hi: 'जिन फ़ोटो में नंबर पक्का नहीं पढ़ा जाता, वे यहाँ आती हैं। आपके नंबर लिखते ही इनकी जाँच होगी।',
     },
     empty: {
       en: 'No photo is waiting for a plate',

@@ -44,7 +44,7 @@ export const vehicles = {
   check: { en: 'Mark RC checked', hi: 'RC की जाँच दर्ज करें' },
   checkHelp: {
     en: 'Confirm that the class, capacity and unladen weight match the RC. Gates then use that unladen weight.',
-    hi: 'पुष्टि करें कि श्रेणी, भार क्षमता और खाली भार RC से मिलते हैं। इसके बाद नाकों पर यही खाली भार माना जाएगा।',
+    hi: 'पुष्टि करें कि श्रेणी, भार क्षमता और खाली भार RC से मिलते हैं। इसके बाद गेटों पर यही खाली भार माना जाएगा।',
   },
   block: { en: 'Block', hi: 'रोक लगाएँ' },
   blockHelp: {

@@ -23,7 +23,7 @@ export const verify = {
   },
   numberHint: {
     en: 'Such as eMM11-BAN-2027-000042. Hyphens and leading zeros can be left out.',
-    hi: 'जैसे eMM11-BAN-2027-000042। डैश और शुरू के शून्य छोड़ सकते हैं।',
+    hi: 'eMM11-BAN-2027-000042 की तरह लिखें। डैश और शुरू के शून्य छोड़ सकते हैं।',
   },
   notANumber: {
     en: 'Enter the whole number: type, district, year and serial',
@@ -42,6 +42,7 @@ export const verify = {
     not_found: { en: 'Not found', hi: 'नहीं मिला' },
     not_genuine: { en: 'Not genuine', hi: 'असली नहीं' },
   },
+  boundFor: { en: 'Bound for {{place}}', hi: 'गंतव्य: {{place}}' },
   seen: { en: 'Seen before this check', hi: 'इस जाँच से पहले कहाँ दिखा' },
   neverSeen: {
     en: 'Not seen before this check',

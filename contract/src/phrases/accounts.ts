@@ -44,7 +44,7 @@ export const accountRefusals = {
   already_set_up: {
     status: 409,
     en: 'This server already has its admin',
-    hi: 'इस सर्वर का एडमिन पहले से बना है',
+    hi: 'इस सर्वर का प्रशासक पहले से बना है',
   },
   already_registered: {
     status: 409,
@@ -74,7 +74,7 @@ export const accountRefusals = {
   last_admin: {
     status: 409,
     en: 'The last admin cannot be removed',
-    hi: 'आखिरी एडमिन को हटाया नहीं जा सकता',
+    hi: 'आखिरी प्रशासक को हटाया नहीं जा सकता',
   },
   file_missing: {
     status: 400,
@@ -119,7 +119,7 @@ export const accountRefusals = {
 } as const satisfies Refusals;
 
 export const accountPhrases = {
-  'audit.set_up': { en: 'Set up the first admin', hi: 'पहला एडमिन बनाया' },
+  'audit.set_up': { en: 'Set up the first admin', hi: 'पहला प्रशासक बनाया' },
   'audit.signed_up': { en: 'Made an account', hi: 'खाता बनाया' },
   'audit.signed_in': { en: 'Signed in', hi: 'साइन इन किया' },
   'audit.signed_out': { en: 'Signed out', hi: 'साइन आउट किया' },

@@ -56,7 +56,7 @@ export const surveillanceRefusals = {
   alert_resolved: {
     status: 409,
     en: '{{name}} has already resolved this alert',
-    hi: '{{name}} इस अलर्ट का निपटारा पहले ही कर चुके हैं',
+    hi: '{{name}} इस अलर्ट का निस्तारण पहले ही कर चुके हैं',
   },
   alert_for_directorate: {
     status: 403,
@@ -85,7 +85,7 @@ const steps = {
   },
   'alert.resolved': {
     en: 'Resolved by {{name}}',
-    hi: '{{name}} ने निपटारा किया',
+    hi: '{{name}} ने निस्तारण किया',
   },
   'alert.plate_corrected': {
     en: '{{name}} corrected the plate to {{plate, plate}}',
@@ -145,7 +145,7 @@ const acts = {
   'audit.gate_retired': { en: 'Retired a gate', hi: 'गेट बंद किया' },
   'audit.event_plate_set': {
     en: "Set a gate event's plate",
-    hi: 'गेट इवेंट का नंबर दर्ज किया',
+    hi: 'गेट की घटना का नंबर दर्ज किया',
   },
   'audit.event_dismissed': {
     en: 'Dismissed a photo with no plate',
@@ -161,11 +161,11 @@ const acts = {
   },
   'audit.alert_resolve': {
     en: 'Resolved an alert',
-    hi: 'अलर्ट का निपटारा किया',
+    hi: 'अलर्ट का निस्तारण किया',
   },
   'audit.alerts_resolved': {
     en: 'Resolved several alerts',
-    hi: 'कई अलर्ट का निपटारा किया',
+    hi: 'कई अलर्ट का निस्तारण किया',
   },
   'audit.alert_vehicle_blocked': {
     en: 'Blocked a vehicle from an alert',

@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 import { type Action, Button } from '../atoms/Button';
-import { Row } from '../atoms/Layout';
+import { Column, Row } from '../atoms/Layout';
 
 export type Actions = (Action | false | null | undefined)[];
 
-/** The first action is the wide one; later ones with an icon are squares. */
+/** Two fit across a small phone in words; of more, the first has its own row. */
 export function ActionBar({ actions }: { actions: Actions }): ReactElement {
   const [main, ...others] = actions.filter(action => !!action);
+  const stacked = others.length > 1;
   return (
-    <Row align="stretch">
-      {main && <Button {...main} grow />}
-      {others.map(action => (
-        <Button
-          key={action.label}
-          variant="secondary"
-          iconOnly={!!action.icon}
-          grow={!action.icon}
-          {...action}
-        />
-      ))}
-    </Row>
+    <Column gap="sm">
+      {main && stacked && <Button {...main} />}
+      <Row align="stretch">
+        {main && !stacked && <Button {...main} grow />}
+        {others.map(action => (
+          <Button key={action.label} variant="secondary" grow {...action} />
+        ))}
+      </Row>
+    </Column>
   );
 }

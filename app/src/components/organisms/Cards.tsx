@@ -57,6 +57,8 @@ interface StripeCardProps {
   icon: IconName;
   title: string;
   time?: string;
+  /** Stands out above the facts, as a plate must. */
+  subject?: string;
   facts: Facts;
   pill?: Status;
   selected?: boolean;
@@ -71,6 +73,7 @@ export function StripeCard({
   icon,
   title,
   time,
+  subject,
   facts,
   pill,
   selected,
@@ -90,9 +93,10 @@ export function StripeCard({
       </Row>
       <Row>
         {pill && <Pill {...pill} />}
-        <Text variant="footnote" grow>
-          {joinFacts(facts)}
-        </Text>
+        <Column gap="none" grow>
+          {!!subject && <Text variant="screenTitle">{subject}</Text>}
+          <Text variant="footnote">{joinFacts(facts)}</Text>
+        </Column>
         {presses.onPress && <Icon name="chevron-forward" size="sm" />}
       </Row>
       {children}

@@ -15,9 +15,16 @@ export interface Days {
   to: string;
 }
 
+interface Preset {
+  label: string;
+  days: Days | undefined;
+}
+
 interface DaysChipProps {
   value: Days | undefined;
   onChange: (days: Days | undefined) => void;
+  /** In place of the recent periods, and of the choice of all days. */
+  presets?: Preset[];
 }
 
 /** How many days ago each begins and ends. */
@@ -34,6 +41,7 @@ const daysAgo = (days: number): string =>
 function DaysSheet({
   value,
   onChange,
+  presets,
   onClose,
 }: DaysChipProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +51,13 @@ function DaysSheet({
       to: typedDay(value?.to ?? daysAgo(0)),
     },
   });
+  const offered: Preset[] = presets ?? [
+    { label: t('common.all'), days: undefined },
+    ...PRESETS.map(([name, from, to]) => ({
+      label: t(`form.days.${name}`),
+      days: { from: daysAgo(from), to: daysAgo(to) },
+    })),
+  ];
   const choose = (days?: Days): void => {
     onChange(days);
     onClose();
@@ -59,13 +74,8 @@ function DaysSheet({
       onClose={onClose}
     >
       <Row wrap>
-        <Chip label={t('common.all')} onPress={() => choose()} />
-        {PRESETS.map(([name, from, to]) => (
-          <Chip
-            key={name}
-            label={t(`form.days.${name}`)}
-            onPress={() => choose({ from: daysAgo(from), to: daysAgo(to) })}
-          />
+        {offered.map(({ label, days }) => (
+          <Chip key={label} label={label} onPress={() => choose(days)} />
         ))}
       </Row>
       <DateField
@@ -91,13 +101,16 @@ export function DaysChip(days: DaysChipProps): ReactElement {
   const { t } = useTranslation();
   const labels = useLabels();
   const [open, setOpen] = useState(false);
-  const { value } = days;
+  const { value, presets } = days;
+  const preset = presets?.find(
+    each => each.days?.from === value?.from && each.days?.to === value?.to
+  );
   const ends = value && [...new Set([value.from, value.to])].map(labels.day);
   return (
     <>
       <Chip
         icon="chevron-down"
-        label={ends?.join(' – ') ?? t('form.days.date')}
+        label={preset?.label ?? ends?.join(' – ') ?? t('form.days.date')}
         selected={!!value}
         opens
         onPress={() => setOpen(true)}

@@ -63,8 +63,8 @@ export function AlertCard({
       title={t(`alerts.kinds.${kind}`)}
       time={labels.moment(alert.capturedAt)}
       pill={{ label: t(`alerts.severities.${severity}`), tone }}
+      subject={formatPlate(alert.vehicleRegNo)}
       facts={[
-        formatPlate(alert.vehicleRegNo),
         alert.checkpointName,
         withDistrict && labels.district(alert.district),
       ]}

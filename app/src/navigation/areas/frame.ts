@@ -1,4 +1,4 @@
-import { ROLES } from '@mining-permits/contract/roles';
+import { ROLES, SELF_ROLES } from '@mining-permits/contract/roles';
 import { type Area, lazyParts } from '../area';
 
 declare module '../params' {
@@ -12,7 +12,7 @@ const part = lazyParts(() => import('../../screens/frame'));
 
 export const frame: Area = {
   screens: {
-    Home: { path: 'home', roles: ROLES, component: part('HomeScreen') },
+    Home: { path: 'home', roles: SELF_ROLES, component: part('HomeScreen') },
     More: { path: 'more', roles: ROLES, component: part('MoreScreen') },
     Profile: {
       path: 'profile',

@@ -24,6 +24,5 @@ export const reports: Area = {
       component: part('ReportsScreen'),
     },
   },
-  tiles: [shortcut],
   more: [shortcut],
 };

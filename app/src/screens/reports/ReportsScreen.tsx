@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ReportName, reportsApi } from '../../api/endpoints/reports';
 import { Button, FilterChip, Row, Screen, Segments } from '../../components';
+import { DaysChip } from '../../components/organisms/DaysChip';
 import { useDownload } from '../../hooks/api/useFiles';
 import { REPORTS_KEY } from '../../hooks/api/useReports';
 import { useLabels } from '../../hooks/useLabels';
 import { useDistrictOptions } from '../../hooks/useOptions';
 import { AlertsPane, CapsPane, PermitsPane } from './panes';
-import { PeriodChip } from './PeriodChip';
-import { presetsAt } from './periods';
+import { PRESETS, presetsAt } from './periods';
 
 const PANES = { permits: PermitsPane, caps: CapsPane, alerts: AlertsPane };
 const NAMES = Object.keys(PANES) as ReportName[];
@@ -21,7 +21,8 @@ export function ReportsScreen(): ReactElement {
   const download = useDownload();
   const districts = useDistrictOptions();
   const [name, setName] = useState<ReportName>('permits');
-  const [period, setPeriod] = useState(() => presetsAt(new Date()).month);
+  const presets = presetsAt(new Date());
+  const [period, setPeriod] = useState(presets.month);
   const [district, setDistrict] = useState<string>();
   const query = { ...period, district };
   const Pane = PANES[name];
@@ -48,7 +49,14 @@ export function ReportsScreen(): ReactElement {
         onChange={setName}
       />
       <Row wrap>
-        <PeriodChip period={period} onChange={setPeriod} />
+        <DaysChip
+          value={period}
+          presets={PRESETS.map(each => ({
+            label: t(`reports.periods.${each}`),
+            days: presets[each],
+          }))}
+          onChange={days => days && setPeriod(days)}
+        />
         <FilterChip
           label={t('common.district')}
           options={districts}

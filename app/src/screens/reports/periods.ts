@@ -5,19 +5,14 @@ import {
   indianDay,
   indianYear,
 } from '@mining-permits/contract/time';
-
-/** Both days are included. */
-export interface Period {
-  from: string;
-  to: string;
-}
+import type { Days } from '../../components/organisms/DaysChip';
 
 export const PRESETS = ['week', 'month', 'year', 'lastYear'] as const;
 
 const shifted = (day: string, days: number): string =>
   indianDay(new Date(dayStart(day).getTime() + days * DAY_MS));
 
-export function presetsAt(now: Date): Record<(typeof PRESETS)[number], Period> {
+export function presetsAt(now: Date): Record<(typeof PRESETS)[number], Days> {
   const to = indianDay(now);
   const year = indianYear(now);
   return {

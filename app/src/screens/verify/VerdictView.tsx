@@ -50,6 +50,9 @@ function Load({
             : []),
         ]}
       />
+      <Text variant="calloutStrong">
+        {t('verify.boundFor', { place: permit.destination })}
+      </Text>
     </Card>
   );
 }

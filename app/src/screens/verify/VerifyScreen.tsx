@@ -130,7 +130,6 @@ export function VerifyScreen({
             officer &&
               !!permitId && {
                 label: t('verify.open'),
-                icon: 'document-text-outline',
                 onPress: () => {
                   navigation.navigate('PermitDetail', { id: permitId });
                   verify.reset();

@@ -11,12 +11,6 @@ import type { ScreenProps } from '../../../navigation/params';
 import { ApplicationFields } from './ApplicationFields';
 import { FilingBody } from './parts';
 
-const ICONS = {
-  review: undefined,
-  approve: 'checkmark-outline',
-  reject: 'close-outline',
-} as const;
-
 export function ApplicationDetailScreen({
   route,
 }: ScreenProps<'ApplicationDetail'>): ReactElement {
@@ -31,8 +25,6 @@ export function ApplicationDetailScreen({
       actions={({ actions }) =>
         actions.map(action => ({
           label: t(`services.actions.${action}`),
-          // Two fit side by side in words; of three, two must be squares.
-          icon: actions.length > 2 ? ICONS[action] : undefined,
           onPress: () => setAsking(action),
         }))
       }

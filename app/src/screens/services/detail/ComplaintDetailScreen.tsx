@@ -17,12 +17,6 @@ import { showToast } from '../../../services/toast';
 import { placeAt } from '../../../services/towns/places';
 import { FilingBody, Whereabouts } from './parts';
 
-const ICONS = {
-  act: undefined,
-  close: 'checkmark-done-outline',
-  transfer: 'arrow-redo-outline',
-} as const;
-
 export function ComplaintDetailScreen({
   route,
   navigation,
@@ -63,7 +57,6 @@ export function ComplaintDetailScreen({
       actions={({ actions }) =>
         actions.map(action => ({
           label: t(`services.actions.${action}`),
-          icon: ICONS[action],
           onPress: () => setAsking(action),
         }))
       }

@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Chip,
+  ChipRow,
   Column,
   FilterChip,
   Row,
@@ -47,14 +48,23 @@ export function FilterBar({
 
   return (
     <Column gap="xs">
-      <SearchField
-        label={t('alerts.findPlate')}
-        autoCapitalize="characters"
-        maxLength={20}
-        value={view.vehicle}
-        onChangeText={vehicle => onChange({ vehicle })}
-      />
-      <Row wrap style={{ rowGap: 0 }}>
+      <Row>
+        <Column grow>
+          <SearchField
+            label={t('alerts.findPlate')}
+            autoCapitalize="characters"
+            maxLength={20}
+            value={view.vehicle}
+            onChangeText={vehicle => onChange({ vehicle })}
+          />
+        </Column>{' '}
+        <Chip
+          label={t('alerts.byPlate')}
+          selected={view.byPlate}
+          onPress={() => onChange({ byPlate: !view.byPlate })}
+        />
+      </Row>
+      <ChipRow>
         {SEVERITIES.map(severity => (
           <Chip
             key={severity}
@@ -69,13 +79,8 @@ export function FilterBar({
             }
           />
         ))}
-        <Chip
-          label={t('alerts.byPlate')}
-          selected={view.byPlate}
-          onPress={() => onChange({ byPlate: !view.byPlate })}
-        />
         <FilterChip
-          label={t('alerts.state')}
+          label={t('common.status')}
           options={(['unresolved', ...ALERT_STATES] as const).map(value => ({
             value,
             label: t(`alerts.states.${value}`),
@@ -98,7 +103,7 @@ export function FilterBar({
           value={view.district}
           onChange={district => onChange({ district })}
         />
-      </Row>
+      </ChipRow>
     </Column>
   );
 }

@@ -14,8 +14,11 @@ function markersOf(rows: QueueRow[], counted: boolean): MapMarker[] {
   const gates = new Map<string, { first: Alert; count: number }>();
   for (const { alert } of rows) {
     const gate = gates.get(alert.checkpointId);
-    if (gate) gate.count += 1;
-    else gates.set(alert.checkpointId, { first: alert, count: 1 });
+    const first =
+      gate && (gate.first.severity === 'high' || alert.severity === 'low')
+        ? gate.first
+        : alert;
+    gates.set(alert.checkpointId, { first, count: (gate?.count ?? 0) + 1 });
   }
   return [...gates].map(([id, { first, count }]) => ({
     id,

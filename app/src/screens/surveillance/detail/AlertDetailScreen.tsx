@@ -45,10 +45,6 @@ export function AlertDetailScreen({
     },
     actions.includes('escalate') && {
       label: t('alertDetail.steps.escalate.label'),
-      // Three words do not fit across a small phone.
-      icon: actions.includes('acknowledge')
-        ? 'arrow-up-circle-outline'
-        : undefined,
       onPress: () => setDialog('escalate'),
     },
   ];
@@ -89,6 +85,7 @@ export function AlertDetailScreen({
             }}
             facts={[
               labels.moment(alert.capturedAt),
+              alert.checkpointName,
               labels.district(alert.district),
             ]}
           >

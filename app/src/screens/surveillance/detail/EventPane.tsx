@@ -35,8 +35,8 @@ export function EventPane({ alert, onAsk }: EventPaneProps): ReactElement {
       <Group title={t('alertDetail.panes.event')}>
         <GroupRow
           icon="videocam"
-          title={t('alertDetail.gate')}
-          value={event.checkpointName}
+          title={event.checkpointName}
+          subtitle={t('alertDetail.gate')}
           onPress={() =>
             navigation.navigate('Gate', { id: event.checkpointId })
           }

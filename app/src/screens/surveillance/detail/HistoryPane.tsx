@@ -54,7 +54,7 @@ export function HistoryPane({ alert }: { alert: AlertDetail }): ReactElement {
     <Loaded query={{ ...history, data: history.items }}>
       {events => (
         <>
-          <Group>{events.map(row)}</Group>
+          <Group title={t('alertDetail.sightings')}>{events.map(row)}</Group>
           {history.hasMore && (
             <Button
               variant="secondary"

@@ -30,22 +30,22 @@ export function PermitPane({
       />
       <GroupRow
         icon="person"
-        title={t('alertDetail.issuer')}
-        value={permit.issuerName}
+        title={permit.issuerName}
+        subtitle={t('permits.issuer')}
       />
       <GroupRow
         icon="flag"
-        title={t('alertDetail.destination')}
-        value={permit.destination}
+        title={permit.destination}
+        subtitle={t('permits.destination')}
       />
       <GroupRow
         icon="time"
-        title={t('alertDetail.issued')}
+        title={t('permits.issuedAt')}
         value={labels.moment(permit.issuedAt)}
       />
       <GroupRow
         icon="hourglass"
-        title={t('alertDetail.validUntil')}
+        title={t('permits.validUntil')}
         value={labels.moment(permit.validUntil)}
       />
     </Group>

@@ -14,7 +14,7 @@ export function SightingMap({ alert }: { alert: AlertDetail }): ReactElement {
   const { kind, event, permit, boundary, otherSighting } = alert;
   const tone = SEVERITY_TONES[alert.severity];
   const aboutLoading = kind === 'outside_lease';
-  // At the scale of a whole route, a lease is too small to judge by.
+  // At the scale of the route, or of the way to the gate, a lease is a speck.
   const route = aboutLoading || otherSighting ? null : permit;
   const [selectedId, select] = useState(aboutLoading ? 'loading' : 'seen');
 
@@ -44,7 +44,7 @@ export function SightingMap({ alert }: { alert: AlertDetail }): ReactElement {
     },
     {
       id: 'seen',
-      point: alert.location,
+      point: aboutLoading ? null : alert.location,
       label: alert.checkpointName,
       tone,
       icon: 'videocam',

@@ -48,7 +48,7 @@ export function GatesScreen({
           <ChipRow>
             <DistrictChip value={district} onChange={setDistrict} />
             <Chip
-              label={t('gates.marks.retired')}
+              label={t('gates.showRetired')}
               selected={retired}
               onPress={() => setRetired(!retired)}
             />
