@@ -26,7 +26,7 @@ export const reports = {
     hi: 'परमिट {{permits}} · रद्द {{cancelled}}',
   },
   usedOf: { en: '{{used}} of {{cap}}', hi: '{{cap}} में से {{used}}' },
-  toResolve: { en: 'To resolve', hi: 'औसत समय' },
+  toResolve: { en: 'Mean time', hi: 'औसत समय' },
   resolvedIn: {
     en: '{{resolved}} resolved, in {{time}} on average',
     hi: '{{resolved}} निस्तारित, औसतन {{time}} में',

@@ -57,6 +57,7 @@ export const vehicles = {
     hi: 'इस पर फिर से परमिट जारी हो सकेंगे।',
   },
   move: { en: 'Move to its true owner', hi: 'असली मालिक को सौंपें' },
+  trueOwner: { en: 'True owner', hi: 'असली मालिक' },
   moveHelp: {
     en: 'The vehicle and its permits pass to the transporter you choose.',
     hi: 'वाहन और उसके परमिट आपके चुने हुए ट्रांसपोर्टर को मिल जाएँगे।',

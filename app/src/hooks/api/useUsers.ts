@@ -9,7 +9,11 @@ import type {
   AuditEntry,
   AuditQuery,
 } from '@mining-permits/contract/schemas/audit';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { type UserDecision, usersApi } from '../../api/endpoints/users';
 import { updateUser } from '../../services/session';
 import { type PagedList, usePagedList } from './usePagedList';
@@ -21,8 +25,15 @@ export const useUsers = (query: UserQuery): PagedList<User> =>
     fetchPage: cursor => usersApi.list({ ...query, cursor }),
   });
 
-export const useUserDetail = (id: string): UseQueryResult<UserDetail> =>
-  useQuery({ queryKey: ['users', id], queryFn: () => usersApi.one(id) });
+export const useUserDetail = (id?: string): UseQueryResult<UserDetail> =>
+  useQuery({
+    queryKey: ['users', id],
+    queryFn: id ? () => usersApi.one(id) : skipToken,
+  });
+
+/** Whose records an officer is looking at; nothing for one's own. */
+export const useOwnerName = (id?: string): string | undefined =>
+  useUserDetail(id).data?.name ?? undefined;
 
 export const useRegistration = (draft: string): Write<RoleRegistration, User> =>
   useWrite({

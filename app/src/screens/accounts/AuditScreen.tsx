@@ -1,3 +1,4 @@
+import { formatPlate, plateKey } from '@mining-permits/contract/plates';
 import { ROLES } from '@mining-permits/contract/roles';
 import type { AuditEntry } from '@mining-permits/contract/schemas/audit';
 import { type ReactElement, useState } from 'react';
@@ -32,7 +33,11 @@ function EntryCard({
   return (
     <Card gap="xs">
       <Text variant="calloutStrong">{message}</Text>
-      {!!subject && <Text variant="value">{subject}</Text>}
+      {!!subject && (
+        <Text variant="value">
+          {plateKey(subject) === subject ? formatPlate(subject) : subject}
+        </Text>
+      )}
       {!!note && (
         <Text variant="callout" color="secondary">
           {ROLE_ACTS.includes(action) ? wordedRole(note, labels) : note}

@@ -10,6 +10,7 @@ import {
   TonnesField,
 } from '../../components';
 import { stockOf, useStockEntry } from '../../hooks/api/useStock';
+import { useOwnerName } from '../../hooks/api/useUsers';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useLabels } from '../../hooks/useLabels';
 import { useAppNavigation } from '../../navigation/params';
@@ -47,6 +48,7 @@ export function EntryForm({
   const { t } = useTranslation();
   const labels = useLabels();
   const navigation = useAppNavigation();
+  const owner = useOwnerName(ownerId);
   const draft = `stock-entry/${ownerId ?? 'own'}`;
   const record = useStockEntry(draft);
   const form = useAppForm({
@@ -84,6 +86,7 @@ export function EntryForm({
   return (
     <FormScreen
       title={title}
+      subtitle={owner}
       form={form}
       submit={{ label: t('common.save'), onPress }}
     >

@@ -16,6 +16,7 @@ import { PERMITS_KEY } from '../../hooks/api/keptPermits';
 import { useDownload } from '../../hooks/api/useFiles';
 import { useUser } from '../../hooks/api/useSession';
 import { STOCK_KEY, useLedger } from '../../hooks/api/useStock';
+import { useOwnerName } from '../../hooks/api/useUsers';
 import { useMineralOptions } from '../../hooks/useOptions';
 import type { ScreenProps } from '../../navigation/params';
 import { IncomingLoads } from './IncomingLoads';
@@ -34,6 +35,7 @@ export function StockScreen({
   const [mineral, setMineral] = useState<Mineral>();
   const [days, setDays] = useState<Days>();
   const ownerId = route.params?.ownerId;
+  const owner = useOwnerName(ownerId);
   const query = { ownerId, mineral, ...days };
   const ledger = useLedger(query);
   // The summary and the incoming loads are as old as the list under them.
@@ -59,6 +61,7 @@ export function StockScreen({
   return (
     <ListScreen
       title={t('stock.title')}
+      subtitle={owner}
       action={
         seller
           ? { label: t('common.add'), icon: 'add', onPress: add }

@@ -11,6 +11,7 @@ import { UserCard } from './UserCard';
 
 interface UserSearchProps {
   title: string;
+  subtitle?: string;
   query: UserQuery;
   filters?: ReactNode;
   onPick: (user: User) => void;

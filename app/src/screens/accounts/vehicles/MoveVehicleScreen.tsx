@@ -1,7 +1,8 @@
+import { formatPlate } from '@mining-permits/contract/plates';
 import type { User } from '@mining-permits/contract/schemas/accounts';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useVehicleDecision } from '../../../hooks/api/useVehicles';
+import { useVehicle, useVehicleDecision } from '../../../hooks/api/useVehicles';
 import type { ScreenProps } from '../../../navigation/params';
 import { ActDialog } from '../ActDialog';
 import { UserSearch } from '../users/UserSearch';
@@ -12,10 +13,12 @@ export function MoveVehicleScreen({
 }: ScreenProps<'MoveVehicle'>): ReactElement {
   const { t } = useTranslation();
   const decision = useVehicleDecision(route.params.id);
+  const vehicle = useVehicle(route.params.id).data;
   const [owner, setOwner] = useState<User>();
   return (
     <UserSearch
-      title={t('vehicles.move')}
+      title={t('vehicles.trueOwner')}
+      subtitle={vehicle && formatPlate(vehicle.regNo)}
       query={{ role: 'transporter', status: 'active' }}
       onPick={setOwner}
     >
