@@ -18,6 +18,7 @@ import {
   formatMoment,
   MINUTE_MS,
 } from '@mining-permits/contract/time';
+import { recent } from './recent';
 
 export type Params = Record<string, string | number | Date | null>;
 
@@ -26,15 +27,12 @@ const TONNE = { en: 't', hi: 'टन' };
 export const districtIn = (name: string, language: Language): string =>
   language === 'hi' ? districtNamed(name).hi : name;
 
-const MOMENTS_KEPT = 10_000;
-const moments = new Map<string, string>();
+const moments = recent<string>();
 
 /** Intl is the dearest part of a verdict or an alert, and minutes recur. */
 function recentMoment(at: Date | string | number, language: Language): string {
   const key = `${language}${Math.floor(+new Date(at) / MINUTE_MS)}`;
-  if (moments.size > MOMENTS_KEPT) moments.clear();
-  if (!moments.has(key)) moments.set(key, formatMoment(new Date(at), language));
-  return moments.get(key)!;
+  return moments(key, () => formatMoment(new Date(at), language));
 }
 
 const formats: Record<string, (value: never, language: Language) => string> = {

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { batched } from '../db/batched';
 import { anyOf, prepared } from '../db/prepared';
 import { sessions, users } from '../db/tables/accounts';
+import { recent } from '../recent';
 import { Refusal } from '../refusal';
 import type { Actor, Services } from '../services';
 import type { Api } from './api';
@@ -20,8 +21,6 @@ declare module '@fastify/jwt' {
     payload: Claims;
   }
 }
-
-const VERIFIED_TOKENS_KEPT = 10_000;
 
 const selectActors = prepared(db =>
   db
@@ -44,10 +43,9 @@ export async function acceptTokens(
   app: Api,
   { store, clock, keys }: Services
 ): Promise<void> {
-  await app.register(jwt, {
-    secret: keys.tokenSecret,
-    verify: { cache: VERIFIED_TOKENS_KEPT },
-  });
+  await app.register(jwt, { secret: keys.tokenSecret });
+  // A token never runs out by itself; its session does, and is read each time.
+  const sessionIn = recent<string>();
 
   const actorOf = batched<string, Actor>(async ids => {
     const rows = await selectActors(store.db, { ids });
@@ -61,7 +59,7 @@ export async function acceptTokens(
 
   app.decorate('actorFor', async (token: string) => {
     try {
-      return actorOf(app.jwt.verify<Claims>(token).sid);
+      return actorOf(sessionIn(token, () => app.jwt.verify<Claims>(token).sid));
     } catch {
       throw new Refusal('signed_out');
     }
