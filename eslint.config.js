@@ -59,6 +59,17 @@ export default defineConfig(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'JSXText[value=/\\S|^ +$/]',
+          'JSXExpressionContainer > Literal',
+        ].map(words => ({
+          selector: `JSXElement[openingElement.name.name!='Text'] > ${words}`,
+          message:
+            'Words outside <Text>, even a space, are an error on a phone.',
+        })),
+      ],
       // Metro's own way to name an asset or a config module.
       '@typescript-eslint/no-require-imports': 'off',
     },

@@ -57,7 +57,7 @@ export function FilterBar({
             value={view.vehicle}
             onChangeText={vehicle => onChange({ vehicle })}
           />
-        </Column>{' '}
+        </Column>
         <Chip
           label={t('alerts.byPlate')}
           selected={view.byPlate}
