@@ -43,6 +43,8 @@ export const stockEntries = pgTable(
   },
   table => [
     primaryKey({ columns: [table.ownerId, table.seq] }),
+    index().on(table.ownerId, table.mineral, table.seq),
+    index().on(table.ownerId, table.at),
     // Dispatches are nearly all of the ledger; this finds the rest.
     index()
       .on(table.ownerId, table.kind, table.seq)
