@@ -88,6 +88,22 @@ test('an officer checks, blocks, unblocks and moves a vehicle', async () => {
   expect((await owner.get(`/vehicles/${id}`)).blocked).toBe(false);
 });
 
+test('an officer is shown a capacity that its owner raised during the RC check', async () => {
+  const owner = await app.people.transporter();
+  const path = `/vehicles/${(await owner.addTruck()).id}`;
+  const page = await app.open(await app.people.officer(), {
+    path: `/more${path}`,
+  });
+  await page.tap('Mark RC checked');
+  await page.getByRole('dialog').waitFor();
+  await owner.post(path, { capacityTonnes: 41 });
+  await page.press('Mark RC checked');
+  await page.sees('The details have changed');
+  await page.sees('41 t');
+  await look(page, 'vehicle-changed');
+  expect((await owner.get(path)).checked).toBe(false);
+});
+
 test('registration and its review read in Hindi', async () => {
   const page = await app.open(await app.people.newcomer(), { language: 'hi' });
   await page.choose('मेरी भूमिका', 'पट्टाधारक');
