@@ -11,19 +11,44 @@ import { formatOf } from '../db/migrate';
 import { rowsOf } from '../db/prepared';
 import type { Db, Store } from '../db/store';
 import { OperatorError } from '../refusal';
-import { FILES, MANIFEST, TABLES, type Manifest } from './layout';
+import { FILES, MANIFEST, TABLES } from './layout';
+import { UNHURRIED } from './unhurried';
 
-const ROWS_AN_ENTRY = 2000;
+/** A row, such as a boundary or the kept answer to a batch, can reach a megabyte. */
+const ROWS_A_FETCH = 200;
+const ENTRY_CHARACTERS = 1_000_000;
 
 type Add = (name: string, content: string | Buffer) => Promise<void>;
+
+async function addTable(tx: Db, name: string, add: Add): Promise<number> {
+  await tx.execute(sql`
+    declare reader no scroll cursor for
+    select row_to_json(whole_row)::text as json from ${sql.identifier(name)} as whole_row`);
+  let [count, entry, isLast] = [0, '', false];
+  while (!isLast) {
+    const rows = await rowsOf<{ json: string }>(
+      tx,
+      sql.raw(`fetch ${ROWS_A_FETCH} from reader`)
+    );
+    for (const { json } of rows) entry += entry ? `,${json}` : json;
+    count += rows.length;
+    isLast = rows.length < ROWS_A_FETCH;
+    if (entry.length > (isLast ? 0 : ENTRY_CHARACTERS)) {
+      await add(`${TABLES}/${name}/${count}.json`, `[${entry}]`);
+      entry = '';
+    }
+  }
+  await tx.execute(sql`close reader`);
+  return count;
+}
 
 /** Every table as it stood at one instant. Gives the number of rows. */
 async function addTables(tx: Db, add: Add): Promise<number> {
   await tx.execute(
     sql`set transaction isolation level repeatable read, read only`
   );
-  const manifest: Manifest = { format: await formatOf(tx) };
-  await add(MANIFEST, JSON.stringify(manifest));
+  await tx.execute(UNHURRIED);
+  await add(MANIFEST, JSON.stringify({ format: await formatOf(tx) }));
 
   const tables = await rowsOf<{ name: string }>(
     tx,
@@ -31,24 +56,7 @@ async function addTables(tx: Db, add: Add): Promise<number> {
       where schemaname = current_schema() and tablename <> 'migrations'`
   );
   let count = 0;
-  for (const { name } of tables) {
-    await tx.execute(sql`
-      declare reader no scroll cursor for
-      select row_to_json(whole_row)::text as json from ${sql.identifier(name)} as whole_row`);
-    for (let part = 0; ; part++) {
-      const rows = await rowsOf<{ json: string }>(
-        tx,
-        sql.raw(`fetch ${ROWS_AN_ENTRY} from reader`)
-      );
-      if (rows.length === 0) break;
-      await add(
-        `${TABLES}/${name}/${part}.json`,
-        `[${rows.map(({ json }) => json).join()}]`
-      );
-      count += rows.length;
-    }
-    await tx.execute(sql`close reader`);
-  }
+  for (const { name } of tables) count += await addTable(tx, name, add);
   return count;
 }
 

@@ -6,7 +6,3 @@ export const MANIFEST = 'manifest.json';
 export const TABLES = 'tables';
 /** `files/…`: the data folder's own `files/`. */
 export const FILES = 'files';
-
-export interface Manifest {
-  format: number;
-}

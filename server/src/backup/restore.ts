@@ -1,3 +1,4 @@
+import { constants } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -10,8 +11,10 @@ import { formatOf, migrate } from '../db/migrate';
 import { rowsOf } from '../db/prepared';
 import type { Db, Store } from '../db/store';
 import { OperatorError } from '../refusal';
-import { FILES, MANIFEST, TABLES, type Manifest } from './layout';
+import { FILES, MANIFEST, TABLES } from './layout';
+import { UNHURRIED } from './unhurried';
 
+const FORMAT = /^\{"format":(\d+)/;
 const TABLE_ENTRY = new RegExp(`^${TABLES}/(\\w+)/\\d+\\.json$`);
 const FILE_ENTRY = new RegExp(`^${FILES}(/\\w[\\w.-]*)+$`);
 
@@ -25,8 +28,12 @@ async function* entriesOf(file: string): AsyncGenerator<[string, Buffer]> {
   const archive = extract();
   pipeline(createReadStream(file), createGunzip(), archive, () => {});
   try {
-    for await (const entry of archive)
-      yield [entry.header.name, await buffer(entry)];
+    for await (const entry of archive) {
+      const { name, size = 0 } = entry.header;
+      if (size > constants.MAX_STRING_LENGTH)
+        throw new Error(`${name} is too large`);
+      yield [name, await buffer(entry)];
+    }
   } catch (error) {
     throw notABackup(file, (error as Error).message);
   }
@@ -68,12 +75,14 @@ async function load(tx: Db, dataDir: string, file: string): Promise<void> {
       'There is a store here already. Restore into a new folder or an empty database.'
     );
   }
+  await tx.execute(UNHURRIED);
   let finishing: string[] | undefined;
   for await (const [name, content] of entriesOf(file)) {
     const tableName = TABLE_ENTRY.exec(name)?.[1];
     if (!finishing) {
-      if (name !== MANIFEST) throw notABackup(file, 'it has no manifest');
-      await migrate(tx, (JSON.parse(content.toString()) as Manifest).format);
+      const format = name === MANIFEST && FORMAT.exec(`${content}`)?.[1];
+      if (!format) throw notABackup(file, 'it has no manifest');
+      await migrate(tx, Number(format));
       finishing = await loosen(tx);
     } else if (tableName) {
       const table = sql.identifier(tableName);
