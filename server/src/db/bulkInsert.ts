@@ -1,19 +1,19 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { arrayLiteral, type Element } from './arrayLiteral';
 import { statement } from './prepared';
 import type { Db } from './store';
-
-const quoted = (text: string): string => `"${text.replace(/["\\]/g, '\\$&')}"`;
 
 /** Sent as milliseconds, which both sides handle faster than a date's text. */
 const isInstant = (type: string): boolean => type.startsWith('timestamp');
 
-/** How a value of a SQL type is written in an array literal. */
-function writerFor(type: string): (value: never) => string {
-  if (type === 'jsonb') return (value: object) => quoted(JSON.stringify(value));
-  if (isInstant(type)) return (value: Date) => String(value.getTime());
-  return type === 'text' ? quoted : String;
+/** How a value of a SQL type is sent in an array. */
+function writerFor(type: string): (value: never) => Element {
+  if (type === 'jsonb')
+    return (value?: object) => value && JSON.stringify(value);
+  if (isInstant(type)) return (value?: Date) => value?.getTime();
+  return value => value;
 }
 
 /**
@@ -45,10 +45,8 @@ export function bulkInsert<Table extends PgTable, Returned = never>(
   return async (db, rows: Record<string, unknown>[]) => {
     if (rows.length === 0) return [];
     const literals: Record<string, string> = {};
-    for (const { key, write } of columns) {
-      literals[key] =
-        `{${rows.map(row => (row[key] == null ? 'NULL' : write(row[key] as never))).join()}}`;
-    }
+    for (const { key, write } of columns)
+      literals[key] = arrayLiteral(rows.map(row => write(row[key] as never)));
     return insert(db, literals);
   };
 }

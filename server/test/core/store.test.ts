@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { sql } from 'drizzle-orm';
+import fc from 'fast-check';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { recordActs } from '../../src/db/audit';
 import { openStore } from '../../src/db/open';
@@ -36,6 +37,30 @@ it('rolls a failed transaction back, and keeps the audit trail append-only', asy
   });
   const { rows } = await store.db.execute(sql`select * from audit_entries`);
   expect(rows).toEqual([]);
+});
+
+it('stores any text in bulk as it was given', async () => {
+  const { store } = await opened();
+  const unit = fc.constantFrom(
+    ...'"\\,{} \n\tnu\u0001\u2028क🚚',
+    'null',
+    'NULL'
+  );
+  const batches = fc.sample(
+    fc.array(fc.option(fc.string({ unit, maxLength: 3 })), { maxLength: 3 }),
+    { seed: 5, numRuns: 300 }
+  );
+  await store.transaction(async tx => {
+    for (const notes of batches)
+      await recordActs(
+        tx,
+        notes.map(note => ({ ...act, note }))
+      );
+  });
+  const { rows } = await store.db.execute(
+    sql`select note from audit_entries order by seq`
+  );
+  expect(rows.map(({ note }) => note)).toEqual(batches.flat());
 });
 
 it('delivers a notification once its transaction commits', async () => {
