@@ -15,7 +15,7 @@ export const isBadValue = (error: unknown): boolean =>
   /^22...$/.test(driverError(error).code ?? '');
 
 const OUTAGE_CODE =
-  /^(08...|53...|57P0.|58030|ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+  /^(08...|25P03|53...|57P0.|58030|ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // pg gives these no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|Client has encountered a connection error|Cannot use a pool after|timeout exceeded when trying to connect)/;

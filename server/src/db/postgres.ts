@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { arrayLiteral } from './arrayLiteral';
 import { isDeadlock } from './failures';
 import { keepListening } from './postgresListener';
 import { DRIZZLE_OPTIONS, type Db, type Store } from './store';
@@ -8,16 +9,29 @@ const POOL_SIZE = 12;
 const CONNECT_TIMEOUT_MS = 10_000;
 const DEADLOCK_RETRIES = 2;
 
+const SESSION_SETTINGS = [
+  // Compiling a query, or starting workers for it, costs more than ours take to run.
+  'set jit = off',
+  'set max_parallel_workers_per_gather = 0',
+  // The default is that of a spinning disk.
+  'set random_page_cost = 1.1',
+  // A process that hangs or loses power would keep its locks for hours.
+  "set idle_in_transaction_session_timeout = '20s'",
+].join(';');
+
 // A lost connection also rejects its queries, which is where it is handled.
 const ignore = (): void => {};
 
 /** Sends the statements of one tick in one write; a system call costs more than each. */
 function coalescing(client: pg.PoolClient): pg.PoolClient {
   const { stream } = (client as unknown as pg.Client).connection;
-  const query = (...args: Parameters<pg.PoolClient['query']>) => {
+  const query = (config: string | pg.QueryConfig, values?: unknown[]) => {
     stream.cork();
     process.nextTick(() => stream.uncork());
-    return client.query(...args);
+    return client.query(
+      config,
+      values?.map(value => (Array.isArray(value) ? arrayLiteral(value) : value))
+    );
   };
   return { query } as pg.PoolClient;
 }
@@ -27,6 +41,7 @@ export function openPostgres(connectionString: string): Store {
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
     // Statements sent together share one round trip.
     pipeline: true,
   };
@@ -41,13 +56,7 @@ export function openPostgres(connectionString: string): Store {
       client,
       drizzle({ client: coalescing(client), ...DRIZZLE_OPTIONS })
     );
-    // Compiling a query, or starting workers for it, costs more than ours take to
-    // run; and the default cost of an index read is that of a spinning disk.
-    client
-      .query(
-        'set jit = off; set max_parallel_workers_per_gather = 0; set random_page_cost = 1.1'
-      )
-      .catch(ignore);
+    client.query(SESSION_SETTINGS).catch(ignore);
   });
 
   async function attempt<Result>(

@@ -2,8 +2,11 @@ import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIVE_PATH } from '@mining-permits/contract/live';
 import { io } from 'socket.io-client';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { startCluster } from '../../../bench/cluster';
+import { isOutage } from '../../src/db/failures';
+import { lockPlates } from '../../src/db/locks';
+import { openStore } from '../../src/db/open';
 import { emptyStore } from '../harness/database';
 import { formOf, photo } from '../harness/forms';
 import { PASSWORD } from '../harness/people';
@@ -102,6 +105,17 @@ it('refuses an upload that cannot be written, stores nothing, and takes its retr
   const { body } = await send();
   expect((await send()).body).toEqual(body);
   expect((await runCommand(['check'], location)).code).toBe(0);
+});
+
+it('takes back the locks of a process that fell silent', async () => {
+  const store = await openStore(location);
+  onTestFinished(() => store.close());
+  const [{ vehicleRegNo }] = (await trade.lessee.get('/permits')).items;
+  const hung = store.transaction(async tx => {
+    await lockPlates(tx, [vehicleRegNo]);
+    await expectIssuedOnce([await trade.permit()]);
+  });
+  await expect(hung).rejects.toSatisfy(isOutage);
 });
 
 it('finishes on one process what the other died doing', async () => {
