@@ -41,15 +41,17 @@ async function saveAll(
   accepted: Accepted[],
   at: Date
 ): Promise<PermitDetail[]> {
-  for (const { endedTrip, actor } of accepted) {
-    if (endedTrip) {
-      await updatePermit(
-        tx,
-        endedTrip.id,
-        unloading(endedTrip, actor.id, 'next_issuer', at)
-      );
-    }
-  }
+  await Promise.all(
+    accepted.map(
+      ({ endedTrip, actor }) =>
+        endedTrip &&
+        updatePermit(
+          tx,
+          endedTrip.id,
+          unloading(endedTrip, actor.id, 'next_issuer', at)
+        )
+    )
+  );
   const rows = accepted.map(({ permit }) => permit);
   // Every issuer of a district waits on its counter, so that is taken last.
   await Promise.all([
@@ -93,14 +95,14 @@ async function issueAll(
   jobs: IssueJob[],
   clock: Clock
 ): Promise<(PermitDetail | Refusal)[]> {
-  const [outcomes, plates] = await Promise.all([
+  const plates = await platesOf(tx, jobs);
+  const [outcomes, facts] = await Promise.all([
     recallAnswers<PermitDetail>(
       tx,
       jobs.map(({ ticket }) => ticket)
     ),
-    platesOf(tx, jobs),
+    lockFacts(tx, jobs, plates),
   ]);
-  const facts = await lockFacts(tx, jobs, plates);
   const now = clock();
 
   const accepted: Accepted[] = [];
