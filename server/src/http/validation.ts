@@ -98,9 +98,10 @@ function dropBlanks({ properties = {}, items }: Shape, input: unknown): void {
   }
   const fields = input as Record<string, unknown>;
   for (const key in properties) {
+    const value = fields[key];
+    if (value !== '' && typeof value !== 'object') continue;
     const shape = properties[key]!;
-    if (fields[key] !== null && fields[key] !== '')
-      dropBlanks(shape, fields[key]);
+    if (value) dropBlanks(shape, value);
     else if (!shape.type?.includes('null')) fields[key] = undefined;
   }
 }

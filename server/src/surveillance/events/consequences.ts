@@ -93,8 +93,10 @@ export async function raiseAlerts(
   tx: Db,
   drafts: AlertRow[]
 ): Promise<AlertRow[]> {
-  const stored = new Set((await insertAlerts(tx, drafts)).map(({ id }) => id));
-  const raised = drafts.filter(({ id }) => stored.has(id));
-  await announce(tx, 'raised', raised);
-  return raised;
+  const [rows] = await Promise.all([
+    insertAlerts(tx, drafts),
+    announce(tx, 'raised', drafts),
+  ]);
+  const stored = new Set(rows.map(({ id }) => id));
+  return drafts.filter(({ id }) => stored.has(id));
 }

@@ -38,7 +38,7 @@ type Entry = Arrival & Pick<Upload, 'gate' | 'photo'>;
 
 /** Batches this size seldom share a plate, so they seldom wait for each other. */
 const EVENTS_A_BATCH = 200;
-const LANES = 3;
+const LANES = 4;
 
 const insertEvents = bulkInsert(checkpointEvents);
 const selectKnown = prepared(db =>

@@ -25,7 +25,8 @@ function spacedAround(at: number, scans: readonly Scan[]): number[] {
  * the order of arrival, and the finding must not.
  */
 export const permitReuse: Rule = ({ at, live, scans, weighing }) => {
-  if (!live || scans.length === 0) return null;
+  if (!live || scans.every(scan => Math.abs(at - scan.at) < TRIPS_APART_MS))
+    return null;
   const loaded = spacedAround(
     at,
     weighing.load === 'loaded' ? scans.filter(scan => scan.loaded) : []
