@@ -9,10 +9,18 @@ import { recordActs } from '../db/audit';
 import { given } from '../db/paging';
 import type { Db } from '../db/store';
 import { resetCodes, sessions, users } from '../db/tables/accounts';
+import { inTurn } from '../inTurn';
 import { OperatorError, Refusal } from '../refusal';
 
 // Keyboards compose the same Devanagari letter in different ways.
 const composed = (password: string): string => password.normalize('NFKC');
+
+const HASHES_AT_ONCE = 2;
+let hashesAsked = 0;
+
+/** Node's four threads also sign QRs, which must not wait out a rush of sign-ins. */
+const inHashLane = <Result>(work: () => Promise<Result>): Promise<Result> =>
+  inTurn(`hash ${hashesAsked++ % HASHES_AT_ONCE}`, work);
 
 export function hashPassword(
   password: string,
@@ -24,13 +32,14 @@ export function hashPassword(
       limit: MIN_PASSWORD_LENGTH,
     });
   }
-  return hash(composed(password));
+  return inHashLane(() => hash(composed(password)));
 }
 
 export const passwordMatches = (
   passwordHash: string,
   password: string
-): Promise<boolean> => verify(passwordHash, composed(password));
+): Promise<boolean> =>
+  inHashLane(() => verify(passwordHash, composed(password)));
 
 /** Also signs the user out everywhere, but for the session named. */
 export async function setPassword(
