@@ -91,6 +91,8 @@ export async function buildApp(
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     exposeHeadRoutes: false,
+    // Or everyone behind the TLS proxy would share one address's rate limit.
+    trustProxy: 'loopback',
     frameworkErrors: answerError,
   }).withTypeProvider<TypeBoxTypeProvider>();
   app.decorate('accessRules', []);

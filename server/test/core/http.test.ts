@@ -32,6 +32,23 @@ it("gives the app's own links its content security policy", async () => {
   expect(headers['content-security-policy']).toContain("script-src 'self'");
 });
 
+it('counts strangers by the address that a proxy on this machine gives', async () => {
+  const ask = (remoteAddress, forwarded) =>
+    server.app().inject({
+      method: 'POST',
+      url: '/api/auth/sign-in',
+      remoteAddress,
+      headers: { 'x-forwarded-for': forwarded },
+    });
+  for (let n = 0; n < 30_000; n++) await ask('127.0.0.1', '192.0.2.1');
+  const statuses = [
+    await ask('127.0.0.1', '192.0.2.1'),
+    await ask('192.0.2.1', '192.0.2.2'),
+    await ask('127.0.0.1', '192.0.2.2'),
+  ].map(({ statusCode }) => statusCode);
+  expect(statuses).toEqual([429, 429, 400]);
+});
+
 it('describes every route in the OpenAPI document', async () => {
   const { paths } = await server.as().get('/openapi.json');
   for (const { method, url } of server.app().accessRules) {
