@@ -19,7 +19,6 @@ import {
 } from '@mining-permits/contract/schemas/sites';
 import type { Api, Area } from '../http/api';
 import { uploadedFile } from '../http/multipart';
-import { readBoundary } from './boundary/read';
 import {
   addLease,
   addStockyard,
@@ -126,7 +125,11 @@ function leaseRoutes(api: Api): void {
         response: { 200: BoundaryReading },
       },
     },
-    async request => readBoundary(await uploadedFile(request))
+    async request => {
+      // Loaded on first use: its parsers are large, and seldom needed.
+      const { readBoundary } = await import('./boundary/read');
+      return readBoundary(await uploadedFile(request));
+    }
   );
 }
 
