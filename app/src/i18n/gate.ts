@@ -49,12 +49,12 @@ export const gate = {
     submit: { en: 'Create admin', hi: 'प्रशासक बनाएँ' },
   },
   registration: { en: 'Registration', hi: 'पंजीकरण' },
-  awaiting: { en: 'Awaiting approval', hi: 'मंज़ूरी का इंतज़ार' },
+  awaiting: { en: 'Awaiting approval', hi: 'स्वीकृति की प्रतीक्षा' },
   awaitingHelp: {
     en: 'The directorate is checking your documents. The app opens by itself once they are approved.',
-    hi: 'निदेशालय आपके दस्तावेज़ जाँच रहा है। मंज़ूरी मिलते ही ऐप अपने आप खुल जाएगा।',
+    hi: 'निदेशालय आपके दस्तावेज़ जाँच रहा है। स्वीकृति मिलते ही ऐप अपने आप खुल जाएगा।',
   },
-  refused: { en: 'Registration refused', hi: 'पंजीकरण नामंज़ूर हुआ' },
+  refused: { en: 'Registration refused', hi: 'पंजीकरण अस्वीकृत हुआ' },
   refusedHelp: {
     en: 'Correct what the directorate asks for, and send it again.',
     hi: 'निदेशालय ने जो कमी बताई है उसे सुधारकर दोबारा भेजें।',

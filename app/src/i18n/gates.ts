@@ -65,7 +65,7 @@ export const gates = {
       hi: 'फ़ोटो जिनका नंबर भरना बाकी है: {{value}}',
     },
     help: {
-      en: 'Photos that the plate reader is not sure of wait here. Each is judged once you type its plate.',
+      en: 'A photo waits here when its plate could not be read for sure. It is judged once you type the plate.',
       hi: 'जिन फ़ोटो में नंबर पक्का नहीं पढ़ा जाता, वे यहाँ आती हैं। आपके नंबर लिखते ही इनकी जाँच होगी।',
     },
     empty: {

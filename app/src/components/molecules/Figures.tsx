@@ -30,7 +30,7 @@ export function Figures({
     minWidth: `${EVEN_SHARE / figures.length}%`,
   } as const;
   return (
-    <Row align="flex-start" gap={large ? 'lg' : 'md'} wrap>
+    <Row align="flex-end" gap={large ? 'lg' : 'md'} wrap>
       {figures.map(({ value, label, tone }) => (
         <Column key={label} gap="none" style={column}>
           <Text

@@ -34,7 +34,7 @@ export function Pin({ marker, selected, onPress }: PinProps): ReactElement {
           </Text>
         )}
       </View>
-      {selected && (
+      {(selected || marker.captioned) && (
         <View style={styles.captionSlot}>
           <Text
             variant="caption"

@@ -9,6 +9,8 @@ export interface MapMarker {
   point: LatLng;
   /** Its accessible name, and its caption while selected. */
   label: string;
+  /** Keeps the caption when it is not selected. */
+  captioned?: boolean;
   tone: Tone;
   icon?: IconName;
   /** Drawn in place of the icon. */

@@ -12,8 +12,10 @@ import {
   FormScreen,
   NameField,
   Notice,
+  Row,
   SelectField,
   SignOutButton,
+  Text,
   useLanguageAction,
 } from '../../../components';
 import { useUser } from '../../../hooks/api/useSession';
@@ -83,6 +85,12 @@ function RegistrationForm({ earlier }: { earlier?: UserDetail }): ReactElement {
           message={statusReason}
         />
       )}
+      <Row gap="md">
+        <Text variant="footnote" grow>
+          {t('users.register.mobile', { mobile })}
+        </Text>
+        {!earlier && <SignOutButton quiet />}
+      </Row>
       <SelectField
         control={control}
         name="role"
@@ -98,17 +106,12 @@ function RegistrationForm({ earlier }: { earlier?: UserDetail }): ReactElement {
           detail: t(`users.register.roles.${value}`),
         }))}
       />
-      <NameField
-        control={control}
-        name="name"
-        hint={t('users.register.mobile', { mobile })}
-      />
+      <NameField control={control} name="name" />
       <DistrictField control={control} name="district" />
       {role === 'lessee' && <SiteFields control={control} kind="lease" />}
       {role === 'stockist' && <SiteFields control={control} kind="stockyard" />}
       {role === 'transporter' && <VehicleFields control={control} />}
       {role === 'department' && <LetterFields control={control} />}
-      {!earlier && <SignOutButton />}
     </FormScreen>
   );
 }

@@ -8,9 +8,15 @@ import type { QueueRow } from './useQueue';
 
 /** Each marker is a view of its own, and a cheap phone can move only so many. */
 const MAX_MARKERS = 60;
+/** More names than this would cover each other. */
+const MAX_CAPTIONS = 8;
 
 /** One for each gate, where its most pressing alert was seen. */
-function markersOf(rows: QueueRow[], counted: boolean): MapMarker[] {
+function markersOf(
+  rows: QueueRow[],
+  counted: boolean,
+  roomy: boolean
+): MapMarker[] {
   const gates = new Map<string, { first: Alert; count: number }>();
   for (const { alert } of rows) {
     const gate = gates.get(alert.checkpointId);
@@ -24,6 +30,7 @@ function markersOf(rows: QueueRow[], counted: boolean): MapMarker[] {
     id,
     point: first.location,
     label: first.checkpointName,
+    captioned: roomy && gates.size <= MAX_CAPTIONS,
     tone: SEVERITY_TONES[first.severity],
     icon: 'warning',
     count: counted ? count : undefined,
@@ -49,12 +56,13 @@ export function QueueMap({
   onGatePress,
 }: QueueMapProps): ReactElement {
   const selectedId = located?.checkpointId;
+  const roomy = size === 'fill' && !!district;
   const markers = useMemo(
     () =>
-      markersOf(rows ?? [], complete).filter(
+      markersOf(rows ?? [], complete, roomy).filter(
         ({ id }, index) => index < MAX_MARKERS || id === selectedId
       ),
-    [rows, complete, selectedId]
+    [rows, complete, roomy, selectedId]
   );
   return (
     <MapCard

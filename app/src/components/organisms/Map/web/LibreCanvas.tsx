@@ -9,7 +9,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { space } from '../../../../theme';
+import { colors, space } from '../../../../theme';
 import { Text } from '../../../atoms/Text';
 import { FIT_PADDING, MOVE_MS } from '../drawing';
 import { Pin } from '../Pin';
@@ -116,7 +116,12 @@ export function LibreCanvas({ ref, ...props }: CanvasProps): ReactElement {
       <Text
         variant="caption"
         color="tertiary"
-        style={{ position: 'absolute', left: space.sm, bottom: space.xs }}
+        style={{
+          position: 'absolute',
+          left: space.sm,
+          bottom: space.xs,
+          backgroundColor: colors.sunken,
+        }}
       >
         {t('device.townCredit')}
       </Text>
