@@ -122,7 +122,6 @@ export const DOCUMENT_KINDS = [
   'identity',
   'other',
 ] as const;
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 /** Of a site, and of each version of its terms. */
 export const REVIEW_STATES = ['pending', 'approved', 'rejected'] as const;

@@ -15,7 +15,7 @@ const http = axios.create({
 });
 
 /** For the few things that fetch by themselves, such as images and sockets. */
-export function connection(): {
+function connection(): {
   origin: string;
   token: string | undefined;
   headers: Record<string, string>;

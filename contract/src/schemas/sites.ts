@@ -17,7 +17,7 @@ import {
 import { FileUrl } from './files';
 
 /** The server checks the coordinates itself, so that it can name the cause. */
-export const Boundary = Type.Unsafe<BoundaryShape>({
+const Boundary = Type.Unsafe<BoundaryShape>({
   type: 'object',
   description: 'A GeoJSON Polygon or MultiPolygon.',
   required: ['type', 'coordinates'],

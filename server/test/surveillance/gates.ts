@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@mining-permits/contract/time';
 import { beforeAll } from 'vitest';
 import { useCast } from '../permits/cast';
 
-export const ON_ROUTE = { lat: 25.8, lng: 80.336 };
+const ON_ROUTE = { lat: 25.8, lng: 80.336 };
 export const kindsIn = event => event.alerts.map(alert => alert.kind).sort();
 
 /** `useCast`, with a gate on the route in Banda, and ways to make more. */

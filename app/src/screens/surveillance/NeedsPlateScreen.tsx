@@ -11,11 +11,9 @@ import {
   joinFacts,
   ListScreen,
   Notice,
-  PlateField,
   Row,
   Text,
 } from '../../components';
-import { ProtectedImage } from '../../components/organisms/Attachments';
 import { DistrictChip } from '../../components/surveillance/DistrictChip';
 import {
   useEventDismissal,
@@ -24,6 +22,7 @@ import {
 } from '../../hooks/api/useEvents';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useLabels } from '../../hooks/useLabels';
+import { PhotoAndPlate } from './PhotoAndPlate';
 import { useEventWords } from './useEventWords';
 
 function UnreadPhoto({ event }: { event: CheckpointEvent }): ReactElement {
@@ -50,17 +49,9 @@ function UnreadPhoto({ event }: { event: CheckpointEvent }): ReactElement {
           words.load(event),
         ])}
       </Text>
-      {!!event.photoUrl && (
-        <ProtectedImage
-          large
-          fileUrl={event.photoUrl}
-          label={t('alertDetail.photo')}
-        />
-      )}
-      <PlateField
+      <PhotoAndPlate
+        photoUrl={event.photoUrl}
         control={form.control}
-        name="vehicleRegNo"
-        label={t('alertDetail.plate')}
         onSubmitEditing={save}
       />
       {!!guess && (

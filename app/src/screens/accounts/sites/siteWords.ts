@@ -8,7 +8,7 @@ import { useUser } from '../../../hooks/api/useSession';
 import { useLabels } from '../../../hooks/useLabels';
 
 export const SITE_ICONS = { lease: 'map', stockyard: 'cube' } as const;
-export const REVIEW_TONES = {
+const REVIEW_TONES = {
   approved: 'good',
   pending: 'caution',
   rejected: 'danger',

@@ -2,12 +2,12 @@ import { formatPlate } from '@mining-permits/contract/plates';
 import type { AlertDetail } from '@mining-permits/contract/schemas/alertDetail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, PlateField, ReasonDialog } from '../../../components';
-import { ProtectedImage } from '../../../components/organisms/Attachments';
+import { FormSheet, ReasonDialog } from '../../../components';
 import { useAlertStep } from '../../../hooks/api/useAlerts';
 import { usePlateCorrection } from '../../../hooks/api/useEvents';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { showToast } from '../../../services/toast';
+import { PhotoAndPlate } from '../PhotoAndPlate';
 import { useEventWords } from '../useEventWords';
 
 const NOTED_STEPS = ['resolve', 'escalate', 'block-vehicle'] as const;
@@ -41,18 +41,7 @@ function PlateSheet({
       submit={{ label: t('common.save'), onPress }}
       onClose={onClose}
     >
-      {!!event.photoUrl && (
-        <ProtectedImage
-          large
-          fileUrl={event.photoUrl}
-          label={t('alertDetail.photo')}
-        />
-      )}
-      <PlateField
-        control={form.control}
-        name="vehicleRegNo"
-        label={t('alertDetail.plate')}
-      />
+      <PhotoAndPlate photoUrl={event.photoUrl} control={form.control} />
     </FormSheet>
   );
 }
