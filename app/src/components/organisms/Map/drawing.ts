@@ -5,12 +5,12 @@ import { feature, featureCollection, lineString, point } from '@turf/helpers';
 import { colors, sizes, space, type Tone, tones } from '../../../theme';
 import type { Bounds, MapLine, MapPolygon } from './types';
 
-/** Room for a caption above, and for the controls on the right. */
+/** Room for a marker's caption, and for the controls on the right. */
 export const FIT_PADDING = {
   top: sizes.control,
   right: sizes.control + space.xl,
   bottom: space.xxl,
-  left: sizes.control,
+  left: sizes.control + space.xl,
 };
 export const MOVE_MS = 400;
 export const LINE_WIDTH = 2;
