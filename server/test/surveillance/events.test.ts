@@ -33,6 +33,35 @@ describe('judging', () => {
     expect(kindsIn(await send(25))).toEqual(['overload']);
   });
 
+  it("counts a second trip from a burst's first frame", async () => {
+    const permit = await cast.issue();
+    const kinds = [];
+    for (const minutes of [0, 2, 2, 40, 1]) {
+      cast.wait(minutes);
+      kinds.push(
+        kindsIn(await cast.gate.send(permit.vehicleRegNo, { loaded: true }))
+      );
+    }
+    expect(kinds).toEqual([[], [], [], [], ['permit_reuse']]);
+  });
+
+  it.each([19, 31])(
+    "measures a clone of %i minutes ago from a burst's nearest frame",
+    async ago => {
+      const plate = cast.stray();
+      for (const minutes of [30, 25, 20])
+        await cast.gate.send(plate, { capturedAt: cast.minutesAgo(minutes) });
+      // 11 km off, which is too fast only for the frame a minute away.
+      const { alerts } = await cast.gate.send(plate, {
+        capturedAt: cast.minutesAgo(ago),
+        location: { ...cast.gate.location, lat: 25.9 },
+      });
+      expect(
+        alerts.find(({ kind }) => kind === 'cloned_plate').evidence.measured
+      ).toBe(668);
+    }
+  );
+
   it('passes over an empty truck and an unregistered car, but not a zero weight', async () => {
     const permit = await cast.issue();
     await cast.gate.send(permit.vehicleRegNo, { weightTonnes: 0.5 });

@@ -8,6 +8,7 @@ import { checkpointEvents } from '../../db/tables/surveillance';
 import { CLONE_WINDOW_MS } from '../rules/clonedPlate';
 import type { PermitFacts, Sighting } from '../rules/facts';
 import { CLOCK_DRIFT_MS } from '../rules/matching';
+import { TRIPS_APART_MS } from '../rules/permitReuse';
 import type { EventRow } from './arrival';
 
 export interface Seen extends Sighting {
@@ -72,12 +73,22 @@ const permitWhere = (condition: SQL, order: SQL): SQL => sql`(
   from ${permits} p where reg_no = asked.plate and ${condition}
   order by ${order} limit 1)`;
 
+// A burst's frames that are too recent to be another trip tell the rules no
+// more than the nearest of them does.
+const BURST = sql`passage_at, checkpoint_id, permit_id, lat, lng,
+  case when greatest(captured_at - asked.at, asked.at - captured_at) >= ${span(TRIPS_APART_MS)} then id end`;
+
 const seenWhere = (condition: SQL, order: SQL): SQL => sql`array(
   select json_build_array(${ms('captured_at')}, lat, lng, checkpoint_id,
     permit_id, ${ms('passage_at')}, load = 'loaded', is_scan)
-  from ${checkpointEvents}
-  where reg_no = asked.plate and passage_at is not null and ${condition}
-  order by captured_at ${order} limit ${sql.raw(String(NEAREST_SIGHTINGS))})`;
+  from (
+    select distinct on (${BURST}) * from (
+      select id, captured_at, lat, lng, checkpoint_id, permit_id, passage_at, load, is_scan
+      from ${checkpointEvents}
+      where reg_no = asked.plate and passage_at is not null and ${condition}
+      order by captured_at ${order} limit ${sql.raw(String(NEAREST_SIGHTINGS))}
+    ) as frames order by ${BURST}, captured_at ${order}
+  ) as telling)`;
 
 // Sightings are wanted for as far as a clone could matter, and over the whole
 // of a permit that may be live.

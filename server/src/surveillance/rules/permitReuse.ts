@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@mining-permits/contract/time';
 import type { Rule, Scan } from './facts';
 
 /** A truck that queues, or turns back for a paper, is still on one trip. */
-const TRIPS_APART_MS = 45 * MINUTE_MS;
+export const TRIPS_APART_MS = 45 * MINUTE_MS;
 const LOADED_PASSAGES = 1;
 /** One more, because an unweighed passage may be the empty return. */
 const UNCLEARED_PASSAGES = 2;
