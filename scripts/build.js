@@ -29,6 +29,8 @@ async function buildServer() {
     platform: 'node',
     target: 'node20',
     format: 'esm',
+    // TypeBox and Drizzle are not among them: their hundreds of small modules
+    // start sooner, and take less memory, when bundled.
     external: Object.keys(dependencies),
   });
 }
