@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it, onTestFinished, vi } from 'vitest';
@@ -24,6 +25,22 @@ it('syncs an embedded commit to disk, and refuses a second opener', async () => 
   await store.transaction(tx => recordActs(tx, [act]));
   expect(fsync).toHaveBeenCalled();
   await expect(openStore(location)).rejects.toThrow(/Another process is using/);
+});
+
+it('answers queries while an embedded store is being tidied', async () => {
+  const { store } = await opened({ embedded: true });
+  const finished = [];
+  await Promise.all([
+    store.tidy().then(() => finished.push('tidying')),
+    setImmediate()
+      .then(() => store.db.execute(sql`select 1`))
+      .then(() => finished.push('query')),
+  ]);
+  expect(finished).toEqual(['query', 'tidying']);
+  const { rows: untidied } = await store.db.execute(sql`
+    select relname from pg_class
+    where relnamespace = 'public'::regnamespace and relkind = 'r' and reltuples < 0`);
+  expect(untidied).toEqual([]);
 });
 
 it('rolls a failed transaction back, and keeps the audit trail append-only', async () => {
