@@ -44,7 +44,7 @@ export async function lockBalances(
 export function entryFor(heldKg: number, movement: Movement): Entry {
   const balanceKg = heldKg + movement.qtyKg;
   if (balanceKg < 0) throw new Refusal('exceeds_stock', { field: 'qtyTonnes' });
-  return { ...movement, id: newId(), balanceKg };
+  return { id: newId(), balanceKg, ...movement };
 }
 
 const insertEntries = bulkInsert(stockEntries);

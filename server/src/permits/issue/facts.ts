@@ -158,10 +158,12 @@ export async function lockFacts(
       receivers: requests.map(({ input }) => input.receiverId ?? null),
     }),
   ]);
-  return rows.map((row, index) => ({
-    ...row,
+  return rows.map(({ source, vehicle, receiver, lastTrip }, index) => ({
+    source,
+    vehicle,
+    receiver,
     heldKg: held[index]!,
     order: orders[index],
-    lastTrip: row.lastTrip && revived(row.lastTrip),
+    lastTrip: lastTrip && revived(lastTrip),
   }));
 }

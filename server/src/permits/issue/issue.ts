@@ -75,11 +75,10 @@ async function saveAll(
   const answers = accepted.map(({ permit, actor, language, ticket }) => ({
     ticket,
     at,
-    answer: {
-      ...presentPermit(permit, at),
+    answer: Object.assign(presentPermit(permit, at), {
       timeline: [presentStep(language, issuing(permit))],
       actions: actionsFor(actor, permit, at),
-    },
+    }),
   }));
   await Promise.all([inserting, rememberAnswers(tx, answers)]);
   for (const { order, permit } of accepted) {
@@ -123,7 +122,7 @@ async function issueAll(
       )
     );
     if (draft instanceof Refusal) outcomes[index] = draft;
-    else accepted.push({ ...job, ...draft, index });
+    else accepted.push({ index, ...job, ...draft });
   });
 
   if (accepted.length > 0) {
@@ -152,6 +151,6 @@ export function permitIssuer({
   );
   return async job => {
     const id = newId();
-    return issue({ ...job, id, qrPayload: await qrPayloadFor(keys.qrKey, id) });
+    return issue({ id, qrPayload: await qrPayloadFor(keys.qrKey, id), ...job });
   };
 }
