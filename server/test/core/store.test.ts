@@ -2,25 +2,15 @@ import fs from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { recordActs } from '../../src/db/audit';
 import { openStore } from '../../src/db/open';
-import { emptyStore } from '../harness/database';
-
-async function opened(options?) {
-  const location = await emptyStore(options);
-  const store = await openStore(location);
-  onTestFinished(async () => {
-    await store.close();
-    await location.remove();
-  });
-  return { location, store };
-}
+import { opened } from '../harness/opened';
 
 const act = { actor: null, action: 'audit.test', at: new Date() };
 
 it('syncs an embedded commit to disk, and refuses a second opener', async () => {
-  const { location, store } = await opened({ embedded: true });
+  const { store, ...location } = await opened({ embedded: true });
   const fsync = vi.spyOn(fs, 'fsyncSync');
   await store.transaction(tx => recordActs(tx, [act]));
   expect(fsync).toHaveBeenCalled();

@@ -2,27 +2,20 @@ import { execFileSync } from 'node:child_process';
 import { truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { backUp } from '../../src/backup/backup';
 import { restore } from '../../src/backup/restore';
 import { formatOf } from '../../src/db/migrate';
-import { connectStore, openStore } from '../../src/db/open';
+import { connectStore } from '../../src/db/open';
 import { rowsOf } from '../../src/db/prepared';
-import { emptyStore } from '../harness/database';
-
-async function site(open = connectStore) {
-  const location = await emptyStore();
-  const store = await open(location);
-  onTestFinished(() => store.close().then(location.remove));
-  return { store, dataDir: location.dataDir };
-}
+import { opened } from '../harness/opened';
 
 it.each([
   ['notes.txt', 20, 'it has no manifest'],
   ['manifest.json', 20, 'it has no manifest'],
   ['manifest.json', 2 ** 29, 'manifest.json is too large'],
 ])('refuses an archive of a %s of %i bytes', async (name, size, cause) => {
-  const { store, dataDir } = await site();
+  const { store, dataDir } = await opened({ open: connectStore });
   await writeFile(join(dataDir, name), '[{"Config": 1}]');
   await truncate(join(dataDir, name), size);
   // Its start is all that should be read.
@@ -36,7 +29,7 @@ it.each([
 });
 
 it('splits large rows by size, since no string holds over 512 MB', async () => {
-  const [from, to] = [await site(openStore), await site()];
+  const [from, to] = [await opened(), await opened({ open: connectStore })];
   // What a gate's batches leave, if they have an Idempotency-Key.
   await from.store.db.execute(sql`
     insert into idempotent_answers (slot, fingerprint, sealed_answer, at)
