@@ -22,7 +22,10 @@ const SESSION_SETTINGS = [
 // A lost connection also rejects its queries, which is where it is handled.
 const ignore = (): void => {};
 
-/** Sends the statements of one tick in one write; a system call costs more than each. */
+/**
+ * Sends the statements of one tick in one write, as a system call costs more
+ * than each. Arrays go as literals, which pg is slower to write.
+ */
 function coalescing(client: pg.PoolClient): pg.PoolClient {
   const { stream } = (client as unknown as pg.Client).connection;
   const query = (config: string | pg.QueryConfig, values?: unknown[]) => {
