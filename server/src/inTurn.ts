@@ -1,13 +1,23 @@
-const queues = new Map<string, Promise<unknown>>();
+import { Refusal } from './refusal';
 
-/** In this process, work under one name runs one at a time, in order. */
-export function inTurn<Result>(
+const queues = new Map<string, { last: Promise<unknown>; length: number }>();
+
+/**
+ * In this process, work under one name runs one at a time, in order. Work
+ * that would make its queue longer than `longest` is refused.
+ */
+export async function inTurn<Result>(
   name: string,
-  work: () => Promise<Result>
+  work: () => Promise<Result>,
+  longest = Infinity
 ): Promise<Result> {
-  const turn = (queues.get(name) ?? Promise.resolve()).then(work, work);
-  queues.set(name, turn);
+  const queue = queues.get(name) ?? { last: Promise.resolve(), length: 0 };
+  if (queue.length >= longest) throw new Refusal('too_many_requests');
+  queues.set(name, queue);
+  queue.length++;
+  const turn = queue.last.then(work, work);
+  queue.last = turn;
   return turn.finally(() => {
-    if (queues.get(name) === turn) queues.delete(name);
+    if (--queue.length === 0) queues.delete(name);
   });
 }

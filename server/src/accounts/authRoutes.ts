@@ -13,6 +13,7 @@ import { sessions, users } from '../db/tables/accounts';
 import type { Api } from '../http/api';
 import { Refusal } from '../refusal';
 import type { Context, Services } from '../services';
+import { inAddressTurn } from './addressTurns';
 import { forgetGuesses, limitGuesses } from './guesses';
 import {
   hashPassword,
@@ -66,25 +67,27 @@ export function authRoutes(api: Api, services: Services): void {
       config,
       schema: { summary: 'Make the first admin', body: SetUp, response },
     },
-    async request => {
-      const { code, name } = request.body;
-      const user = await newUser(request.body);
-      const setUp = async (context: Context): Promise<Session> => {
-        await lockAdmins(context.db);
-        if (await adminExists(context.db)) throw new Refusal('already_set_up');
-        if (squeeze(code) !== services.keys.setupCode)
-          throw new Refusal('wrong_setup_code', { field: 'code' });
-        return enter(context, {
-          ...user,
-          name,
-          role: 'directorate_admin',
-          status: 'active',
-        });
-      };
-      return limitGuesses(services, 'setup', () =>
-        request.write('audit.set_up', setUp, { subjectId: user.id })
-      );
-    }
+    request =>
+      inAddressTurn(request, async () => {
+        const { code, name } = request.body;
+        const user = await newUser(request.body);
+        const setUp = async (context: Context): Promise<Session> => {
+          await lockAdmins(context.db);
+          if (await adminExists(context.db))
+            throw new Refusal('already_set_up');
+          if (squeeze(code) !== services.keys.setupCode)
+            throw new Refusal('wrong_setup_code', { field: 'code' });
+          return enter(context, {
+            ...user,
+            name,
+            role: 'directorate_admin',
+            status: 'active',
+          });
+        };
+        return limitGuesses(services, 'setup', () =>
+          request.write('audit.set_up', setUp, { subjectId: user.id })
+        );
+      })
   );
 
   api.post(
@@ -93,34 +96,40 @@ export function authRoutes(api: Api, services: Services): void {
       config,
       schema: { summary: 'Make an account', body: Credentials, response },
     },
-    async request => {
-      const user = await newUser(request.body);
-      return request.write('audit.signed_up', context => enter(context, user), {
-        subjectId: user.id,
-      });
-    }
+    request =>
+      inAddressTurn(request, async () => {
+        const user = await newUser(request.body);
+        return request.write(
+          'audit.signed_up',
+          context => enter(context, user),
+          {
+            subjectId: user.id,
+          }
+        );
+      })
   );
 
   api.post(
     '/auth/sign-in',
     { config, schema: { summary: 'Sign in', body: Credentials, response } },
-    async request => {
-      const mobile = mobileOf(request.body);
-      return limitGuesses(services, `password ${mobile}`, async () => {
-        const user = await userWith(mobile);
-        if (
-          !user ||
-          !(await passwordMatches(user.passwordHash, request.body.password))
-        ) {
-          throw new Refusal('wrong_credentials');
-        }
-        return request.write(
-          'audit.signed_in',
-          context => openSession(api, context, user),
-          { subjectId: user.id }
-        );
-      });
-    }
+    request =>
+      inAddressTurn(request, async () => {
+        const mobile = mobileOf(request.body);
+        return limitGuesses(services, `password ${mobile}`, async () => {
+          const user = await userWith(mobile);
+          if (
+            !user ||
+            !(await passwordMatches(user.passwordHash, request.body.password))
+          ) {
+            throw new Refusal('wrong_credentials');
+          }
+          return request.write(
+            'audit.signed_in',
+            context => openSession(api, context, user),
+            { subjectId: user.id }
+          );
+        });
+      })
   );
 
   api.post(
@@ -133,29 +142,30 @@ export function authRoutes(api: Api, services: Services): void {
         response,
       },
     },
-    async request => {
-      const { mobile, passwordHash } = await newUser(request.body);
-      const user = await userWith(mobile);
-      const reset = async (context: Context): Promise<Session> => {
-        if (
-          !user ||
-          !(await spendResetCode(
-            context.db,
-            user.id,
-            request.body.code,
-            context.now
-          ))
-        ) {
-          throw new Refusal('wrong_reset_code', { field: 'code' });
-        }
-        await setPassword(context.db, user.id, passwordHash);
-        await forgetGuesses(context.db, `password ${mobile}`);
-        return openSession(api, context, user);
-      };
-      return limitGuesses(services, `reset ${mobile}`, () =>
-        request.write('audit.password_reset', reset, { subjectId: user?.id })
-      );
-    }
+    request =>
+      inAddressTurn(request, async () => {
+        const { mobile, passwordHash } = await newUser(request.body);
+        const user = await userWith(mobile);
+        const reset = async (context: Context): Promise<Session> => {
+          if (
+            !user ||
+            !(await spendResetCode(
+              context.db,
+              user.id,
+              request.body.code,
+              context.now
+            ))
+          ) {
+            throw new Refusal('wrong_reset_code', { field: 'code' });
+          }
+          await setPassword(context.db, user.id, passwordHash);
+          await forgetGuesses(context.db, `password ${mobile}`);
+          return openSession(api, context, user);
+        };
+        return limitGuesses(services, `reset ${mobile}`, () =>
+          request.write('audit.password_reset', reset, { subjectId: user?.id })
+        );
+      })
   );
 
   api.post(

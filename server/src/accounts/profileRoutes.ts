@@ -8,6 +8,7 @@ import { Done } from '@mining-permits/contract/schemas/common';
 import type { Api } from '../http/api';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
+import { inAddressTurn } from './addressTurns';
 import { limitGuesses } from './guesses';
 import { hashPassword, passwordMatches, setPassword } from './passwords';
 import { registerRole } from './registration';
@@ -74,26 +75,29 @@ export function profileRoutes(api: Api, services: Services): void {
         response: { 200: Done },
       },
     },
-    async request => {
-      const { currentPassword, newPassword } = request.body;
-      const passwordHash = await hashPassword(newPassword, 'newPassword');
-      const user = await visibleUser(request.context());
-      return limitGuesses(services, `password ${user.mobile}`, async () => {
-        const matches = await passwordMatches(
-          user.passwordHash,
-          currentPassword
-        );
-        return request.write(
-          'audit.password_changed',
-          async ({ db, actor }) => {
-            // Refused only here, as a retry holds the password that it replaced.
-            if (!matches)
-              throw new Refusal('wrong_password', { field: 'currentPassword' });
-            await setPassword(db, actor.id, passwordHash, actor.sessionId);
-            return {};
-          }
-        );
-      });
-    }
+    request =>
+      inAddressTurn(request, async () => {
+        const { currentPassword, newPassword } = request.body;
+        const passwordHash = await hashPassword(newPassword, 'newPassword');
+        const user = await visibleUser(request.context());
+        return limitGuesses(services, `password ${user.mobile}`, async () => {
+          const matches = await passwordMatches(
+            user.passwordHash,
+            currentPassword
+          );
+          return request.write(
+            'audit.password_changed',
+            async ({ db, actor }) => {
+              // Refused only here, as a retry holds the password that it replaced.
+              if (!matches)
+                throw new Refusal('wrong_password', {
+                  field: 'currentPassword',
+                });
+              await setPassword(db, actor.id, passwordHash, actor.sessionId);
+              return {};
+            }
+          );
+        });
+      })
   );
 }

@@ -77,6 +77,40 @@ it('lets any number of right passwords in at once', async () => {
   expect(answers.map(({ status }) => status)).toEqual(Array(30).fill(200));
 });
 
+it.each(['sign-up', 'setup', 'reset-password'])(
+  'keeps a flood of %s from holding up another address, and refuses its excess',
+  async route => {
+    const { mobile } = await server.people.citizen();
+    const fields = {
+      'sign-up': {},
+      setup: { code: '1', name: 'Test admin' },
+      'reset-password': { code: '1' },
+    }[route];
+    const flood = (count, password) =>
+      Array.from({ length: count }, () =>
+        codeOf(
+          server
+            .as()
+            .try.post(
+              `/auth/${route}`,
+              { mobile, password, ...fields },
+              { 'x-forwarded-for': '192.0.2.1' }
+            )
+        )
+      );
+    let hashed = 0;
+    const costly = flood(40, PASSWORD).map(code => code.then(() => hashed++));
+    const cheap = flood(500, 'short');
+    expect((await signIn(mobile)).status).toBe(200);
+    expect(hashed).toBeLessThan(20);
+    await Promise.all(costly);
+    expect(new Set(await Promise.all(cheap))).toEqual(
+      new Set(['password_too_short', 'too_many_requests'])
+    );
+    expect(await flood(1, 'short')[0]).toBe('password_too_short');
+  }
+);
+
 it('ends other sessions on a change of password, and this one on sign-out', async () => {
   const citizen = await server.people.citizen();
   const otherPhone = server.as((await signIn(citizen.mobile)).body.token);
