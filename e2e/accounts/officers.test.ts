@@ -61,7 +61,7 @@ test("a district officer's reset code lets a farmer back in", async () => {
 });
 
 test('an officer checks, blocks, unblocks and moves a vehicle', async () => {
-  const holder = await app.people.transporter();
+  const holder = await app.people.transporter({ name: 'Present Carriers' });
   const owner = await app.people.transporter({ name: 'True Carriers' });
   const { id } = await holder.addTruck({ regNo: 'UP95T7788' });
   const page = await app.open(await app.people.officer(), {
@@ -80,6 +80,8 @@ test('an officer checks, blocks, unblocks and moves a vehicle', async () => {
   });
   await act(page, 'Unblock', 'Owner came forward');
   await page.tap('Move to its true owner');
+  await page.sees('True Carriers');
+  await page.seesNo('Present Carriers');
   await page.tap('True Carriers');
   await page.getByRole('dialog').waitFor();
   await page.enter({ Reason: 'The RC is in this name' });

@@ -96,6 +96,11 @@ export const siteRefusals = {
     en: 'A vehicle can be moved only to an active transporter',
     hi: 'वाहन केवल सक्रिय ट्रांसपोर्टर के नाम किया जा सकता है',
   },
+  already_the_owner: {
+    status: 409,
+    en: 'The vehicle already belongs to this transporter',
+    hi: 'वाहन पहले से इसी ट्रांसपोर्टर के नाम है',
+  },
 } as const satisfies Refusals;
 
 export const sitePhrases = {

@@ -126,12 +126,12 @@ export async function moveVehicle(
   if ((await db.$count(users, isTransporter)) === 0) {
     throw new Refusal('not_a_transporter', { field: 'transporterId' });
   }
-  // The details and the RC photo were the former holder's word.
-  const moved = await updateVehicle(context, id, () => ({
-    transporterId,
-    fileUrl: null,
-    checkedAt: null,
-  }));
+  const moved = await updateVehicle(context, id, vehicle => {
+    if (vehicle.transporterId === transporterId)
+      throw new Refusal('already_the_owner', { field: 'transporterId' });
+    // The details and the RC photo were the former holder's word.
+    return { transporterId, fileUrl: null, checkedAt: null };
+  });
   await db
     .update(permits)
     .set({ carrierId: transporterId })

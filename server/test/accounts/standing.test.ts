@@ -83,13 +83,16 @@ it('keeps one plate to one owner, until an officer moves it', async () => {
     'plate_taken'
   );
   await expect(owner.addTruck({ regNo: 'lorry' })).rejects.toThrow('bad_plate');
-  await officer.post(`/vehicles/${truck.id}/move`, {
-    transporterId: owner.id,
-    reason: 'Showed the RC',
-  });
+  const move = () =>
+    officer.post(`/vehicles/${truck.id}/move`, {
+      transporterId: owner.id,
+      reason: 'Showed the RC',
+    });
+  await move();
   expect((await squatter.try.get(`/vehicles/${truck.id}`)).status).toBe(404);
 
   await officer.post(`/vehicles/${truck.id}/check`);
+  await expect(move()).rejects.toThrow('already_the_owner');
   expect(
     (await owner.post(`/vehicles/${truck.id}`, { capacityTonnes: 25 })).checked
   ).toBe(true);

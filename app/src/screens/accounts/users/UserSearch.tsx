@@ -13,6 +13,8 @@ interface UserSearchProps {
   title: string;
   subtitle?: string;
   query: UserQuery;
+  /** The id of a user who cannot be picked. */
+  except?: string;
   filters?: ReactNode;
   onPick: (user: User) => void;
   children?: ReactNode;
@@ -20,6 +22,7 @@ interface UserSearchProps {
 
 export function UserSearch({
   query,
+  except,
   filters,
   onPick,
   ...screen
@@ -27,10 +30,11 @@ export function UserSearch({
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
+  const list = useUsers({ ...query, q });
   return (
     <ListScreen
       {...screen}
-      list={useUsers({ ...query, q })}
+      list={{ ...list, items: list.items?.filter(({ id }) => id !== except) }}
       renderItem={user => <UserCard user={user} onPress={() => onPick(user)} />}
       above={
         <>

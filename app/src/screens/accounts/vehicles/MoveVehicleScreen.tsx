@@ -20,6 +20,7 @@ export function MoveVehicleScreen({
       title={t('vehicles.trueOwner')}
       subtitle={vehicle && formatPlate(vehicle.regNo)}
       query={{ role: 'transporter', status: 'active' }}
+      except={vehicle?.transporterId}
       onPick={setOwner}
     >
       {owner && (
