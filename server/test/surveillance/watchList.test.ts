@@ -1,7 +1,11 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
+import { TIMED_JOBS } from '../../src/jobs';
+import { rankAll } from '../../src/surveillance/watch/ranking';
 import { PASSWORD, permitFrom } from '../harness/people';
 import { useServer } from '../harness/server';
 import { useGates } from './gates';
+
+vi.mock('../../src/surveillance/watch/ranking', { spy: true });
 
 const server = useServer({ startAt: '2030-03-01T12:00:00+05:30' });
 const cast = useGates(server);
@@ -88,6 +92,19 @@ it('lists dispatches from an opening stock, with evidence that opens', async () 
   expect((await cast.officer.get(`/permits/${evidence[0].id}`)).number).toBe(
     evidence[0].label
   );
+});
+
+it('is ranked once when the timed jobs of several processes meet', async () => {
+  const job = TIMED_JOBS.find(({ name }) => name === 'rank the watch list');
+  const services = server.services();
+  const rankings = vi.mocked(rankAll).mockClear();
+  const meet = () =>
+    Promise.all(Array.from({ length: 4 }, () => job.run(services)));
+  for (const times of [1, 2]) {
+    cast.wait(15);
+    await meet();
+    expect(rankings).toHaveResolvedTimes(times);
+  }
 });
 
 it('keeps to the district and to 30 days', async () => {
