@@ -41,7 +41,7 @@ export function HeldScreen({
       action={useLanguageAction()}
       footer={action && <Button {...action} />}
     >
-      <Column gap="sm" pad="lg" align="center">
+      <Column gap="sm" align="center">
         <Icon name={icon} size="hero" color={tone} />
         <Text variant="title" align="center" role="heading" aria-level={2}>
           {headline}
