@@ -41,9 +41,11 @@ beforeAll(async () => {
       regNo: fc.nat(1500).map(plateOf),
       createdAt: fc.nat(900).map(ago => new Date(model.createdAt - ago * 1000)),
     }),
-    4000
+    6000
   ).map(row => ({ ...model, ...row, scope: row.id }));
   await insertAll(db, alerts, rows);
+  // The way that a plate is searched for depends on the table's known size.
+  await db.execute('analyze alerts');
   queue = rows
     .sort(newestFirst('createdAt'))
     .sort((a, b) => tierOf(a) - tierOf(b));

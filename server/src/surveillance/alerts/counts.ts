@@ -19,7 +19,7 @@ async function countEach(
   filters: AlertFilters,
   changes: AlertFilters[]
 ): Promise<number[]> {
-  const pool = await poolFor(context, filters);
+  const pool = await poolFor(context, filters, changes.length * MAX_COUNT);
   const asked = changes.map((change, position) => ({
     position,
     states: statesOf({ ...filters, ...change }),

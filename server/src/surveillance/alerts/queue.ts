@@ -18,6 +18,8 @@ const TIERS = SEVERITIES.flatMap(severity =>
   [false, true].map(hinted => ({ severity, hinted }))
 );
 const NEWEST = sql`order by created_at desc, id desc`;
+/** A short look takes in this many times the alerts that are asked for. */
+const SKIMMED = 2;
 
 export const statesOf = ({ state }: AlertFilters): AlertState[] =>
   ALERT_STATES.filter(
@@ -57,35 +59,35 @@ export async function queueHead<Row>(
   cursor?: string
 ): Promise<Row[]> {
   const start = placeAt(cursor);
-  const pool = await poolFor(context, filters);
+  const pool = await poolFor(context, filters, (SKIMMED + 1) * count);
   const states = statesOf(filters);
   const tiers = TIERS.map(({ severity, hinted }, tier) => {
     const kinds = kindsOf(filters).filter(
       kind => RULES[kind].severity === severity
     );
-    const share = Math.ceil((2 * count) / (states.length * kinds.length || 1));
+    const size = Math.ceil(
+      (SKIMMED * count) / (states.length * kinds.length || 1)
+    );
     const { at, id } = tier === start.tier ? start : placeAt();
-    return { tier, hinted, kinds, share, at, id };
+    return { tier, hinted, kinds, size, at, id };
   }).filter(({ tier, kinds }) => tier >= start.tier && kinds.length > 0);
 
-  const newest = (limit: SQL, since: SQL = sql``): SQL =>
-    sql`(${pool.select(
-      sql`${sql.param(states)}::text[]`,
-      sql`given.kinds`,
-      sql`and hinted = given.hinted and (created_at, id) < (given.at, given.id) ${since}
-      ${NEWEST} limit ${limit}`
-    )}) as ends ${NEWEST}`;
+  const runs = [sql`${sql.param(states)}::text[]`, sql`given.kinds`] as const;
+  const inTier = sql`and hinted = given.hinted and (created_at, id) < (given.at, given.id)`;
   // A short look at each run tells how far back any of them need be read.
   const farEnough = sql`and created_at >= coalesce((
-    select created_at from ${newest(sql`given.share`)} offset ${count - 1} limit 1
+    select created_at from (${pool.skim(...runs, sql`${inTier} ${NEWEST}`, sql`given.size`)}) as skimmed
+    ${NEWEST} offset ${count - 1} limit 1
   ), '-infinity')`;
+  const newest = sql`${NEWEST} limit ${count}`;
+  const ends = pool.select(...runs, sql`${inTier} ${farEnough} ${newest}`);
   // Tiers are read in turn, until the limit is met.
   return pool.rows<Row>(sql`
     select ${columns} from (
       select given.tier, found.*
       from json_to_recordset(${JSON.stringify(tiers)}::text::json)
-        as given(tier int, hinted boolean, kinds text[], share int, at timestamptz, id uuid),
-      lateral (select * from ${newest(sql`${count}`, farEnough)} limit ${count}) as found
+        as given(tier int, hinted boolean, kinds text[], size int, at timestamptz, id uuid),
+      lateral (select * from (${ends}) as ends ${newest}) as found
       limit ${count}
     ) as head order by tier, created_at desc, id desc`);
 }
